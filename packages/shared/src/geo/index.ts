@@ -1,1 +1,3 @@
+export * from './bounding-box'
 export * from './distance'
+export * from './geohash'
