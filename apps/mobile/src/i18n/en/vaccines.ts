@@ -1,0 +1,3 @@
+export const vaccines = {
+  sections: { vaccines: 'Vaccines', reminders: 'Reminders', history: 'History' },
+} as const

@@ -1,0 +1,20 @@
+import type { NotificationCandidate } from '@patiyol/shared'
+import type { Pet } from '../../database/schema/pets'
+import type { NotificationContent } from '../../platform/notifications'
+import type { ClockSnapshot } from '../../store/clock-store'
+import type { ServiceContext } from '../context'
+
+export interface SourceNotification extends NotificationCandidate {
+  /** Called only for candidates that the plan selects. */
+  createContent(): NotificationContent
+}
+
+export interface NotificationSourceInput extends ClockSnapshot {
+  /** Excludes archived pets. */
+  pets: Pet[]
+}
+
+export type NotificationSource = (
+  context: ServiceContext,
+  input: NotificationSourceInput
+) => Promise<SourceNotification[]> | SourceNotification[]

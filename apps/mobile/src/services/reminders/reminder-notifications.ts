@@ -1,0 +1,5 @@
+import type { SourceNotification } from '../notifications/notification-source'
+
+export function getReminderNotifications(): SourceNotification[] {
+  return []
+}
