@@ -1,0 +1,12 @@
+import { clsx } from 'clsx'
+import type { ReactElement } from 'react'
+import { View, type ViewProps } from 'react-native'
+
+export function Card({ className, ...props }: ViewProps): ReactElement {
+  return (
+    <View
+      className={clsx('rounded-card border border-divider bg-surface p-4', className)}
+      {...props}
+    />
+  )
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { Chip } from './Chip'
+import type { ChoiceProps } from './choice'
+
+export function ChoiceChips<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      {options.map(option => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          icon={option.icon}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  )
+}

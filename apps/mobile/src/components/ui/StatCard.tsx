@@ -1,0 +1,35 @@
+import type { LucideIcon } from 'lucide-react-native'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { AppText } from './AppText'
+import { Icon } from './Icon'
+import { Touchable } from './Touchable'
+
+interface StatCardProps {
+  icon: LucideIcon
+  label: string
+  value: string
+  caption: string
+  onPress: () => unknown
+}
+
+/** Shares a wrapping row equally with its siblings. */
+export function StatCard({ icon, label, value, caption, onPress }: StatCardProps): ReactElement {
+  return (
+    <Touchable
+      onPress={onPress}
+      className="grow basis-32 rounded-card border border-divider bg-surface p-4"
+    >
+      <View className="flex-row items-center gap-1">
+        <Icon icon={icon} color="on-surface-variant" size={14} />
+        <AppText variant="small" color="on-surface-variant" className="shrink">
+          {label}
+        </AppText>
+      </View>
+      <AppText variant="heading">{value}</AppText>
+      <AppText variant="small" color="on-surface-variant">
+        {caption}
+      </AppText>
+    </Touchable>
+  )
+}
