@@ -1,0 +1,5 @@
+import type { Pet } from '../../database/schema/pets'
+
+export function ExportButton(_props: { pet: Pet }): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function NotificationStatusRow(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function TodaySection(): null {
+  return null
+}

@@ -1,0 +1,5 @@
+import type { Pet } from '../../database/schema/pets'
+
+export function LastWalkCard(_props: { pet: Pet }): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function VoiceSettings(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export type MapParams = object
+
+export type MapTabParams = undefined

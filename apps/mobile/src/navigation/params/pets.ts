@@ -1,0 +1,4 @@
+export interface PetsParams {
+  PetForm: { petId: string } | undefined
+  PetProfile: { petId: string }
+}

@@ -1,0 +1,3 @@
+export interface SettingsParams {
+  Settings: undefined
+}

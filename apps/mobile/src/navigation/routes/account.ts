@@ -1,0 +1,4 @@
+import type { AccountParams } from '../params/account'
+import type { RouteTable } from './route-table'
+
+export const ACCOUNT_ROUTES: RouteTable<AccountParams> = {}

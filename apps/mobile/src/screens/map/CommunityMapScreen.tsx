@@ -1,0 +1,3 @@
+export function CommunityMapScreen(): null {
+  return null
+}

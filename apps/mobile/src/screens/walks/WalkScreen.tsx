@@ -1,0 +1,3 @@
+export function WalkScreen(): null {
+  return null
+}

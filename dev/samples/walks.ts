@@ -1,0 +1,4 @@
+import type { ServiceContext } from '@patiyol/mobile/src/services/context'
+import type { SamplePets } from './pets'
+
+export async function addSampleWalks(_context: ServiceContext, _pets: SamplePets): Promise<void> {}
