@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react'
+
+export function PassedHazards(_props: { walkId: string }): ReactElement | null {
+  return null
+}

@@ -1,0 +1,46 @@
+import { SECOND_MS, type LocationFix } from '@patiyol/shared'
+import { useQuery, useQueryClient } from '@tanstack/react-query'
+import { useEffect } from 'react'
+import { usePlatform } from '../use-service-context'
+import { useLocationAccess } from './use-location-access'
+
+const POSITION_QUERY_KEY = ['current-position']
+const FIX_TIMEOUT_MS = 10 * SECOND_MS
+
+interface CurrentPositionState {
+  /** Null without permission, and until the first fix. */
+  position: LocationFix | null
+  isLocating: boolean
+  refreshPosition: () => Promise<LocationFix | null>
+}
+
+/** Never prompts. Reads on mount and on each foreground, and continuously while `isWatching`. */
+export function useCurrentPosition({ isWatching = false } = {}): CurrentPositionState {
+  const { location } = usePlatform()
+  const queryClient = useQueryClient()
+  const { access } = useLocationAccess()
+  const hasAccess = access === 'granted' || access === 'approximate'
+  const query = useQuery({
+    queryKey: POSITION_QUERY_KEY,
+    queryFn: () => location.getCurrentFix(FIX_TIMEOUT_MS),
+    enabled: hasAccess,
+  })
+
+  useEffect(() => {
+    if (!hasAccess || !isWatching) return undefined
+    return location.watchFixes(fix => {
+      // A pending read that times out must not replace this fix with null.
+      void queryClient
+        .cancelQueries({ queryKey: POSITION_QUERY_KEY })
+        .then(() => queryClient.setQueryData(POSITION_QUERY_KEY, fix))
+    })
+  }, [hasAccess, isWatching, location, queryClient])
+
+  const position = (hasAccess && query.data) || null
+  return {
+    position,
+    isLocating:
+      !position && (access === undefined || (hasAccess && (query.isPending || query.isFetching))),
+    refreshPosition: async () => (await query.refetch()).data ?? null,
+  }
+}
