@@ -1,24 +1,27 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
 import { focusManager, onlineManager } from '@tanstack/react-query'
 import {
   PersistQueryClientProvider,
   type PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client'
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react'
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactElement } from 'react'
+import { useStore } from 'zustand'
 import type { PlatformAdapters } from '../platform/adapters'
 import type { ServiceContext } from '../services/context'
 import {
   createQueryClient,
+  purgeServerQueries,
   refetchLocalQueries,
+  refetchServerQueries,
   SERVER_CACHE_MAX_AGE_MS,
   SERVER_QUERY_ROOT,
 } from './query-client'
+import { createServerCachePersister } from './server-cache-persister'
 
 function createPersistOptions(
   platform: PlatformAdapters
 ): PersistQueryClientProviderProps['persistOptions'] {
   return {
-    persister: createAsyncStoragePersister({ storage: platform.cacheStorage }),
+    persister: createServerCachePersister(platform.cacheStorage),
     maxAge: SERVER_CACHE_MAX_AGE_MS,
     buster: platform.appInfo.version,
     dehydrateOptions: {
@@ -43,6 +46,16 @@ export function QueryProvider({
     focusManager.setEventListener(listener => platform.lifecycle.subscribe(listener))
     return database.subscribe(() => refetchLocalQueries(queryClient))
   }, [database, platform, queryClient])
+
+  // An effect runs after the queries that need an account have been enabled or disabled.
+  const userId = useStore(context.settingsStore, settings => settings.userId)
+  const cacheUserIdRef = useRef(userId)
+  useEffect(() => {
+    if (cacheUserIdRef.current === userId) return
+    if (cacheUserIdRef.current !== null) purgeServerQueries(queryClient)
+    cacheUserIdRef.current = userId
+    refetchServerQueries(queryClient)
+  }, [queryClient, userId])
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>

@@ -1,6 +1,7 @@
 import { SECOND_MS, type LocationFix } from '@patiyol/shared'
 import { useQuery, useQueryClient } from '@tanstack/react-query'
 import { useEffect } from 'react'
+import { hasPositionAccess } from '../../services/location/location-access'
 import { usePlatform } from '../use-service-context'
 import { useLocationAccess } from './use-location-access'
 
@@ -19,7 +20,7 @@ export function useCurrentPosition({ isWatching = false } = {}): CurrentPosition
   const { location } = usePlatform()
   const queryClient = useQueryClient()
   const { access } = useLocationAccess()
-  const hasAccess = access === 'granted' || access === 'approximate'
+  const hasAccess = hasPositionAccess(access)
   const query = useQuery({
     queryKey: POSITION_QUERY_KEY,
     queryFn: () => location.getCurrentFix(FIX_TIMEOUT_MS),

@@ -1,1 +1,7 @@
-export type AccountParams = object
+import type { ItemReference } from '@patiyol/shared'
+
+export interface AccountParams {
+  SignIn: undefined
+  ReportItem: ItemReference
+  BlockedAuthors: undefined
+}
