@@ -1,0 +1,69 @@
+import { openAppDatabase } from '@patiyol/mobile/src/platform/device/sqlite'
+import {
+  backupDatabaseAsync,
+  deserializeDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+} from 'expo-sqlite'
+import type { DeviceState, DeviceStore } from '../../../fakes/device-state'
+import {
+  SNAPSHOT_DATABASE_NAME,
+  SNAPSHOT_MANIFEST_NAME,
+  type SnapshotManifest,
+} from '../../../fakes/snapshot'
+import { fetchBytes } from './fetch-bytes'
+import { browserFileStore } from './file-store'
+
+const STORAGE_KEY = 'patiyol-preview-device'
+const persistence = new AbortController()
+
+async function replaceDatabase(sourceDatabase: SQLiteDatabase): Promise<void> {
+  await backupDatabaseAsync({ sourceDatabase, destDatabase: await openAppDatabase() })
+  await sourceDatabase.closeAsync()
+}
+
+async function importSnapshot(snapshotId: string): Promise<DeviceState> {
+  const baseUrl = `/snapshots/${encodeURIComponent(snapshotId)}`
+  const [manifestBytes, databaseBytes] = await Promise.all([
+    fetchBytes(`${baseUrl}/${SNAPSHOT_MANIFEST_NAME}`),
+    fetchBytes(`${baseUrl}/${SNAPSHOT_DATABASE_NAME}`),
+    openAppDatabase(),
+  ])
+  const manifest = JSON.parse(new TextDecoder().decode(manifestBytes)) as SnapshotManifest
+  await replaceDatabase(await deserializeDatabaseAsync(databaseBytes))
+  for (const [index, file] of manifest.files.entries()) {
+    await browserFileStore.writeFile(file, await fetchBytes(`${baseUrl}/${index}`))
+  }
+  return manifest.state
+}
+
+export async function loadDeviceState(): Promise<Partial<DeviceState>> {
+  const snapshotId = new URLSearchParams(location.search).get('snapshot')
+  if (snapshotId) return importSnapshot(snapshotId)
+  return {
+    language: new Intl.Locale(navigator.language).language,
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    ...(JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}') as Partial<DeviceState>),
+    isForeground: true,
+  }
+}
+
+/** Saves when the page is hidden or unloaded: a replay changes the state several times a second. */
+export function persistDeviceState(store: DeviceStore): void {
+  for (const eventName of ['pagehide', 'visibilitychange']) {
+    window.addEventListener(
+      eventName,
+      () => localStorage.setItem(STORAGE_KEY, JSON.stringify(store.getState())),
+      { signal: persistence.signal }
+    )
+  }
+}
+
+export async function eraseDevice(): Promise<void> {
+  await replaceDatabase(await openDatabaseAsync(':memory:'))
+  await browserFileStore.removePath({ root: 'documents', path: '' })
+  await browserFileStore.removePath({ root: 'cache', path: '' })
+  persistence.abort()
+  localStorage.removeItem(STORAGE_KEY)
+  location.reload()
+}
