@@ -1,0 +1,41 @@
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  'kdbush',
+  'lucide',
+  'nanoid',
+  'nativewind',
+  'standard-navigation',
+  'supercluster',
+]
+
+function createProject(platform) {
+  const caller = { name: 'metro', bundler: 'jest', platform }
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+    testEnvironment: './test/environment.js',
+    resolver: './test/resolver.js',
+    transform: {
+      '\\.mjs$': ['babel-jest', { caller }],
+      '\\.ttf$': './test/asset-path-transformer.js',
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+    ],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['./test/setup.ts'],
+  }
+}
+
+module.exports = {
+  globalSetup: './test/global-setup.js',
+  // The first test of a run with a cold cache also transforms React Native.
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map(createProject),
+}

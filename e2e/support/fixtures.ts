@@ -1,0 +1,49 @@
+import { AxeBuilder } from '@axe-core/playwright'
+import { test as baseTest, expect, type Page } from '@playwright/test'
+import { SIMULATED_WRITE_ERROR } from '../../dev/fakes/sqlite-faults'
+import { launchPreviewApp, type LaunchedApp, type LaunchOptions } from './launch-app'
+import { startPreviewServer, type PreviewServer } from './preview-server'
+
+export { expect }
+
+export const test = baseTest.extend<
+  { launchApp: (options?: LaunchOptions) => Promise<LaunchedApp> },
+  { previewServer: PreviewServer }
+>({
+  previewServer: [
+    async ({ browser }, use) => {
+      const server = await startPreviewServer(browser)
+      await use(server)
+      await server.close()
+    },
+    { scope: 'worker' },
+  ],
+
+  launchApp: async ({ browser, previewServer }, use) => {
+    const apps: LaunchedApp[] = []
+    await use(async options => {
+      const app = await launchPreviewApp(browser, previewServer, options)
+      apps.push(app)
+      return app
+    })
+    const errors = apps.flatMap(app => app.takeErrors())
+    await Promise.all(apps.map(app => app.page.context().close()))
+    expect(
+      errors.filter(error => !error.includes(SIMULATED_WRITE_ERROR)),
+      'console errors and crash reports'
+    ).toEqual([])
+  },
+})
+
+/** Fails on any serious or critical axe violation. */
+export async function expectAccessible(page: Page): Promise<void> {
+  // Legacy mode runs in the page itself, without opening a second one.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze()
+  const descriptions = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`))
+  expect(descriptions, 'axe violations').toEqual([])
+}
