@@ -19,3 +19,33 @@ CREATE TABLE `settings` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text
 );
+--> statement-breakpoint
+CREATE TABLE `vaccine_doses` (
+	`id` text PRIMARY KEY NOT NULL,
+	`item_id` text NOT NULL,
+	`given_date` text NOT NULL,
+	`vet` text,
+	`batch` text,
+	`is_booster` integer DEFAULT false NOT NULL,
+	`ends_series` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`item_id`) REFERENCES `vaccine_items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `vaccine_doses_item_date` ON `vaccine_doses` (`item_id`,`given_date`);--> statement-breakpoint
+CREATE TABLE `vaccine_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`pet_id` text NOT NULL,
+	`protocol_key` text,
+	`custom_name` text,
+	`start_date` text NOT NULL,
+	`due_date_override` text,
+	`interval_count` integer,
+	`interval_unit` text DEFAULT 'months' NOT NULL,
+	`booster_weeks_override` integer,
+	`is_stopped` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`pet_id`) REFERENCES `pets`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "vaccine_items_interval_count" CHECK(interval_count > 0),
+	CONSTRAINT "vaccine_items_booster_weeks" CHECK(booster_weeks_override BETWEEN 2 AND 6)
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `vaccine_items_pet_protocol` ON `vaccine_items` (`pet_id`,`protocol_key`);

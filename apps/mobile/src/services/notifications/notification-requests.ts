@@ -5,9 +5,16 @@ import type { ClockSnapshot } from '../../store/clock-store'
 import type { ServiceContext } from '../context'
 import { getDealNotifications } from '../deals/deal-notifications'
 import { getReminderNotifications } from '../reminders/reminder-notifications'
+import { getDoseNotifications } from '../vaccines/dose-notifications'
+import { getBirthdayNotifications } from './birthday-notifications'
 import type { NotificationSource } from './notification-source'
 
-const SOURCES: NotificationSource[] = [getReminderNotifications, getDealNotifications]
+const SOURCES: NotificationSource[] = [
+  getDoseNotifications,
+  getBirthdayNotifications,
+  getReminderNotifications,
+  getDealNotifications,
+]
 
 export const TRUNCATION_NOTICE_ID = 'truncation-notice'
 

@@ -1,4 +1,4 @@
-import type { NotificationCandidate } from '@patiyol/shared'
+import { toTimestampMs, type CalendarDate, type NotificationCandidate } from '@patiyol/shared'
 import type { Pet } from '../../database/schema/pets'
 import type { NotificationContent } from '../../platform/notifications'
 import type { ClockSnapshot } from '../../store/clock-store'
@@ -18,3 +18,8 @@ export type NotificationSource = (
   context: ServiceContext,
   input: NotificationSourceInput
 ) => Promise<SourceNotification[]> | SourceNotification[]
+
+/** A notification about a whole day is delivered at 09:00 local time. */
+export function getDeliveryTimestampMs(date: CalendarDate, timeZone: string): number {
+  return toTimestampMs(`${date}T09:00`, timeZone)
+}

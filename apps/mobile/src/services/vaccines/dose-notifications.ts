@@ -1,0 +1,110 @@
+import { addDays, getDaysBetween, type PlannedDose } from '@patiyol/shared'
+import type { i18n as I18n } from 'i18next'
+import { createFormatter } from '../../i18n/formatter'
+import type { ClockSnapshot } from '../../store/clock-store'
+import type { ServiceContext } from '../context'
+import {
+  getDeliveryTimestampMs,
+  type NotificationSourceInput,
+  type SourceNotification,
+} from '../notifications/notification-source'
+import { loadSchedules, type VaccineSchedule } from './vaccine-schedule'
+import { getSeriesLabel, getVaccineName } from './vaccine-text'
+
+const DOSE_NOTICES = [
+  { kind: 'weekBefore', leadDays: 7 },
+  { kind: 'dayBefore', leadDays: 1 },
+  { kind: 'dueDay', leadDays: 0 },
+] as const
+const SUMMARY_INTERVAL_DAYS = 7
+const MAX_SUMMARY_NAME_COUNT = 3
+
+function getVaccineUrl({ item }: VaccineSchedule): string {
+  return `patiyol://vaccines/${item.id}`
+}
+
+function createDoseNotifications(
+  i18n: I18n,
+  schedule: VaccineSchedule,
+  dose: PlannedDose,
+  timeZone: string
+): SourceNotification[] {
+  return DOSE_NOTICES.map(({ kind, leadDays }) => {
+    const date = addDays(dose.dueDate, -leadDays)
+    return {
+      id: `dose:${schedule.item.id}:${dose.doseNumber}:${date}`,
+      timestampMs: getDeliveryTimestampMs(date, timeZone),
+      isPriority: kind === 'dueDay',
+      createContent() {
+        const body = i18n.t(`notifications.dose.${kind}.body`, {
+          date: createFormatter(i18n).formatDate(dose.dueDate, 'weekday'),
+        })
+        const seriesLabel = getSeriesLabel(i18n.t, schedule, dose)
+        return {
+          title: i18n.t(`notifications.dose.${kind}.title`, {
+            pet: schedule.pet.name,
+            vaccine: getVaccineName(i18n.t, schedule.item),
+          }),
+          body: seriesLabel ? `${seriesLabel} · ${body}` : body,
+          data: { url: getVaccineUrl(schedule) },
+        }
+      },
+    }
+  })
+}
+
+function createOverdueSummary(
+  i18n: I18n,
+  schedules: VaccineSchedule[],
+  { nowMs, today, timeZone }: ClockSnapshot
+): SourceNotification[] {
+  const overdueItems = schedules.flatMap(schedule => {
+    const dueDate = schedule.plannedDoses[0]?.dueDate
+    return dueDate && dueDate < today ? [{ schedule, dueDate }] : []
+  })
+  if (overdueItems.length === 0) return []
+  const oldest = overdueItems.reduce((first, second) =>
+    second.dueDate < first.dueDate ? second : first
+  )
+
+  // Weeks count from the due date: counted from today, each sync would postpone the summary.
+  const weekCount = Math.ceil(getDaysBetween(oldest.dueDate, today) / SUMMARY_INTERVAL_DAYS)
+  let date = addDays(oldest.dueDate, weekCount * SUMMARY_INTERVAL_DAYS)
+  if (getDeliveryTimestampMs(date, timeZone) <= nowMs) date = addDays(date, SUMMARY_INTERVAL_DAYS)
+
+  return [
+    {
+      id: `overdue:${date}`,
+      timestampMs: getDeliveryTimestampMs(date, timeZone),
+      createContent() {
+        const names = overdueItems
+          .slice(0, MAX_SUMMARY_NAME_COUNT)
+          .map(({ schedule }) => `${schedule.pet.name}: ${getVaccineName(i18n.t, schedule.item)}`)
+          .join(', ')
+        const omittedCount = overdueItems.length - MAX_SUMMARY_NAME_COUNT
+        return {
+          title: i18n.t('notifications.overdue.title', { count: overdueItems.length }),
+          body:
+            omittedCount > 0
+              ? i18n.t('notifications.overdue.more', { names, omittedCount })
+              : names,
+          data: { url: getVaccineUrl(oldest.schedule) },
+        }
+      },
+    },
+  ]
+}
+
+/** Three notifications per planned dose, and one weekly summary while any dose is overdue. */
+export async function getDoseNotifications(
+  context: ServiceContext,
+  input: NotificationSourceInput
+): Promise<SourceNotification[]> {
+  const schedules = [...(await loadSchedules(context, input)).values()].flat()
+  const doseNotifications = schedules.flatMap(schedule =>
+    schedule.plannedDoses
+      .filter(dose => dose.dueDate >= input.today)
+      .flatMap(dose => createDoseNotifications(context.i18n, schedule, dose, input.timeZone))
+  )
+  return [...doseNotifications, ...createOverdueSummary(context.i18n, schedules, input)]
+}
