@@ -1,5 +1,7 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import type { ReactElement } from 'react'
+import { ActiveWalkBar } from '../components/walks/ActiveWalkBar'
+import { useWalkRecovery } from '../hooks/walks/use-active-walk'
 import { DealsScreen } from '../screens/deals/DealsScreen'
 import { HealthScreen } from '../screens/health/HealthScreen'
 import { CommunityMapScreen } from '../screens/map/CommunityMapScreen'
@@ -10,9 +12,19 @@ import { TabBar } from './TabBar'
 
 const Tab = createBottomTabNavigator<TabParams>()
 
-export function TabNavigator(): ReactElement {
+function renderTabBar(props: BottomTabBarProps): ReactElement {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+    <>
+      <ActiveWalkBar />
+      <TabBar {...props} />
+    </>
+  )
+}
+
+export function TabNavigator(): ReactElement {
+  useWalkRecovery()
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tab.Screen name="Pets" component={PetsScreen} />
       <Tab.Screen name="Health" component={HealthScreen} />
       <Tab.Screen name="Walk" component={WalkScreen} />

@@ -1,5 +1,29 @@
+import { useNavigation } from '@react-navigation/native'
+import Footprints from 'lucide-react-native/icons/footprints'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
 import type { Pet } from '../../database/schema/pets'
+import { useLastWalkQuery } from '../../hooks/walks/use-saved-walks'
+import { useWalkFormatter } from '../../hooks/walks/use-walk-formatter'
+import { StatCard } from '../ui/StatCard'
 
-export function LastWalkCard(_props: { pet: Pet }): null {
-  return null
+export function LastWalkCard({ pet }: { pet: Pet }): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { formatDayTime, formatDistance } = useWalkFormatter()
+  const { data: walk, isSuccess } = useLastWalkQuery(pet.id)
+  const emptyValue = isSuccess ? t('walks.lastWalk.none') : '–'
+  return (
+    <StatCard
+      icon={Footprints}
+      label={t('walks.lastWalk.label')}
+      value={walk ? formatDistance(walk.distanceM) : emptyValue}
+      caption={walk ? formatDayTime(walk.startedAt) : t('walks.lastWalk.invitation')}
+      onPress={() =>
+        walk
+          ? navigation.navigate('WalkDetail', { walkId: walk.id })
+          : navigation.navigate('Tabs', { screen: 'Walk' })
+      }
+    />
+  )
 }

@@ -1,1 +1,5 @@
-export type WalksParams = object
+export interface WalksParams {
+  ActiveWalk: undefined
+  WalkDetail: { walkId: string }
+  WalkStory: { walkId: string }
+}

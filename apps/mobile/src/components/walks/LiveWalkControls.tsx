@@ -1,0 +1,83 @@
+import { POTTY_KINDS, type PottyKind } from '@patiyol/shared'
+import Pause from 'lucide-react-native/icons/pause'
+import Play from 'lucide-react-native/icons/play'
+import Square from 'lucide-react-native/icons/square'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useLocalMutation } from '../../hooks/use-local-data'
+import { useWalkAccess } from '../../hooks/walks/use-walk-access'
+import { useWalkStatus } from '../../hooks/walks/use-walk-status'
+import { recordWalkAction } from '../../services/walks/walk-actions'
+import type { ActiveWalk } from '../../services/walks/walk-recorder'
+import { requestConfirmation } from '../../store/overlay-store'
+import { Button } from '../ui/Button'
+import { formatPottyCount, POTTY_ICONS } from './potty-labels'
+
+interface LiveWalkControlsProps {
+  walk: ActiveWalk
+  onAddPin: (kind: PottyKind) => unknown
+}
+
+export function LiveWalkControls({ walk, onAddPin }: LiveWalkControlsProps): ReactElement {
+  const { t } = useTranslation()
+  const { ensureAccess } = useWalkAccess()
+  const { isRecording } = useWalkStatus(walk)
+  const { mutateAsync: recordAction } = useLocalMutation(recordWalkAction)
+  const { isInterrupted, session } = walk
+
+  async function togglePause(): Promise<void> {
+    if (isRecording) await recordAction('pause')
+    else if (await ensureAccess()) await recordAction('resume')
+  }
+
+  async function handleEnd(): Promise<void> {
+    const isConfirmed =
+      isInterrupted ||
+      (await requestConfirmation({
+        title: t('walks.endConfirmation.title'),
+        confirmLabel: t('walks.endConfirmation.confirm'),
+        cancelLabel: t('walks.keepWalking'),
+      }))
+    if (isConfirmed) await recordAction('end')
+  }
+
+  return (
+    <View className="gap-3 px-4">
+      {!isInterrupted && (
+        <View className="flex-row gap-3">
+          {POTTY_KINDS.map(kind => (
+            <Button
+              key={kind}
+              className="flex-1"
+              size="large"
+              variant="neutral"
+              icon={POTTY_ICONS[kind]}
+              label={formatPottyCount(t, session.pins, kind)}
+              haptic="success"
+              onPress={() => onAddPin(kind)}
+            />
+          ))}
+        </View>
+      )}
+      <View className="flex-row gap-3">
+        <Button
+          className="flex-1"
+          size="large"
+          icon={isRecording ? Pause : Play}
+          label={t(isRecording ? 'walks.pause' : 'walks.resume')}
+          haptic="selection"
+          onPress={togglePause}
+        />
+        <Button
+          className="flex-1"
+          size="large"
+          variant="outline"
+          icon={isInterrupted ? undefined : Square}
+          label={t(isInterrupted ? 'walks.interrupted.save' : 'walks.end')}
+          onPress={handleEnd}
+        />
+      </View>
+    </View>
+  )
+}

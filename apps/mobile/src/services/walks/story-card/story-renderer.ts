@@ -1,0 +1,192 @@
+import { FilterMode, ImageFormat, MipmapMode, Skia, type SkImage } from '@shopify/react-native-skia'
+import { PALETTES } from '../../../theme/colors'
+import { createStoryCanvas, type StoryCanvas } from './story-canvas'
+import { fitRouteToBox, STORY_WIDTH_PX, type Box, type StoryContent } from './story-layout'
+
+const { light, oled } = PALETTES
+const JPEG_QUALITY = 95
+const MARGIN = 88
+const CONTENT_WIDTH = STORY_WIDTH_PX - 2 * MARGIN
+const PHOTO_HEIGHT = 1400
+/** Story viewers put their own controls over the top and bottom edges. */
+const BRAND_TOP = 190
+
+/** In a 100 × 100 box centred on the origin. */
+const PAW_PAD_PATH =
+  'M0-4C10-4 15 4 20 11 25 17 31 21 31 30 31 39 24 43 17 43 10 43 7 40 0 40-7 40-10 43-17 43-24 43-31 39-31 30-31 21-25 17-20 11-15 4-10-4 0-4Z'
+const PAW_TOES = [
+  { x: -36, y: -4, rotation: -26 },
+  { x: -14, y: -28, rotation: -10 },
+  { x: 14, y: -28, rotation: 10 },
+  { x: 36, y: -4, rotation: 26 },
+]
+const BACKDROP_PAWS = [
+  { x: 60, y: 1130, rotation: 42 },
+  { x: 290, y: 1060, rotation: 50 },
+  { x: 340, y: 820, rotation: 44 },
+  { x: 580, y: 770, rotation: 50 },
+  { x: 630, y: 530, rotation: 40 },
+  { x: 860, y: 460, rotation: 42 },
+  { x: 870, y: 220, rotation: 30 },
+  { x: 1070, y: 100, rotation: 34 },
+]
+
+interface PawStyle {
+  x: number
+  y: number
+  size: number
+  rotation: number
+  color: string
+  opacity?: number
+}
+
+interface TextColors {
+  primary: string
+  secondary: string
+}
+
+function drawPaw(story: StoryCanvas, { x, y, size, rotation, color, opacity }: PawStyle): void {
+  const { canvas } = story
+  const paint = story.createFill(color, opacity)
+  const pad = Skia.Path.MakeFromSVGString(PAW_PAD_PATH)
+  canvas.save()
+  canvas.translate(x, y)
+  canvas.rotate(rotation, 0, 0)
+  canvas.scale(size / 100, size / 100)
+  if (pad) canvas.drawPath(story.registerResource(pad), paint)
+  for (const toe of PAW_TOES) {
+    canvas.save()
+    canvas.rotate(toe.rotation, toe.x, toe.y)
+    canvas.drawOval({ x: toe.x - 11, y: toe.y - 15, width: 22, height: 30 }, paint)
+    canvas.restore()
+  }
+  canvas.restore()
+}
+
+function drawBrand(story: StoryCanvas, brandName: string): void {
+  const { canvas } = story
+  const radius = 46
+  const center = { x: MARGIN + radius, y: BRAND_TOP + radius }
+  const text = story.layOutText(
+    [{ text: brandName, font: 'bold', size: 44, color: light['on-primary'] }],
+    CONTENT_WIDTH
+  )
+  const rect = { x: MARGIN, y: BRAND_TOP, width: text.getLongestLine() + 132, height: 2 * radius }
+  canvas.drawRRect(Skia.RRectXY(rect, radius, radius), story.createFill(light.background))
+  canvas.drawCircle(center.x, center.y, 35, story.createFill(light.primary))
+  drawPaw(story, { ...center, size: 42, rotation: 0, color: light['on-primary'] })
+  text.paint(canvas, MARGIN + 98, center.y - text.getHeight() / 2)
+}
+
+function drawRoute(
+  story: StoryCanvas,
+  { routeLines }: StoryContent,
+  box: Box,
+  strokes: { color: string; width: number }[]
+): void {
+  const paths = fitRouteToBox(routeLines, box).map(line =>
+    story.registerResource(Skia.Path.Polygon(line, false))
+  )
+  for (const { color, width } of strokes) {
+    const paint = story.createStroke(color, width)
+    for (const path of paths) story.canvas.drawPath(path, paint)
+  }
+}
+
+/** A long name grows upwards from the caption. */
+function drawTitle(
+  story: StoryCanvas,
+  content: StoryContent,
+  captionY: number,
+  colors: TextColors
+): void {
+  const name = story.layOutText(
+    [{ text: content.petName, font: 'bold', size: 116, color: colors.primary }],
+    CONTENT_WIDTH,
+    2
+  )
+  name.paint(story.canvas, MARGIN, captionY - name.getHeight() - 4)
+  story
+    .layOutText(
+      [{ text: content.caption, font: 'semiBold', size: 40, color: colors.secondary }],
+      CONTENT_WIDTH
+    )
+    .paint(story.canvas, MARGIN, captionY)
+}
+
+function drawStat(
+  story: StoryCanvas,
+  { label, value, unit }: StoryContent['stats'][number],
+  { x, y, width }: Omit<Box, 'height'>,
+  colors: TextColors
+): void {
+  story
+    .layOutText([{ text: label, font: 'semiBold', size: 34, color: colors.secondary }], width)
+    .paint(story.canvas, x, y)
+  const style = { font: 'bold', color: colors.primary } as const
+  const unitSpans = unit ? [{ ...style, text: ` ${unit}`, size: 48 }] : []
+  story
+    .layOutText([{ ...style, text: value, size: 112 }, ...unitSpans], width)
+    .paint(story.canvas, x, y + 34)
+}
+
+function drawPhotoCard(story: StoryCanvas, content: StoryContent, photo: SkImage): void {
+  const { canvas } = story
+  const scale = Math.max(STORY_WIDTH_PX / photo.width(), PHOTO_HEIGHT / photo.height())
+  const [width, height] = [STORY_WIDTH_PX / scale, PHOTO_HEIGHT / scale]
+  canvas.drawImageRectOptions(
+    photo,
+    { x: (photo.width() - width) / 2, y: (photo.height() - height) / 2, width, height },
+    { x: 0, y: 0, width: STORY_WIDTH_PX, height: PHOTO_HEIGHT },
+    FilterMode.Linear,
+    MipmapMode.Linear
+  )
+  const scrimColors = ['00', '30', '99', 'E0', 'FF'].map(alpha => `${light['on-primary']}${alpha}`)
+  canvas.drawPaint(story.createGradient(scrimColors, 840, PHOTO_HEIGHT))
+
+  const colors = { primary: light.background, secondary: oled['primary-text'] }
+  drawTitle(story, content, 1270, { ...colors, secondary: light['primary-tint'] })
+  content.stats.forEach((stat, index) =>
+    drawStat(story, stat, { x: MARGIN, y: 1384 + index * 196, width: 460 }, colors)
+  )
+  drawRoute(story, content, { x: 596, y: 1396, width: 384, height: 330 }, [
+    { color: light.primary, width: 14 },
+  ])
+}
+
+function drawRouteCard(story: StoryCanvas, content: StoryContent): void {
+  const { canvas } = story
+  canvas.drawPaint(story.createGradient([oled['primary-text'], light.primary], 0, 900))
+  for (const paw of BACKDROP_PAWS) {
+    drawPaw(story, { ...paw, size: 150, color: light.background, opacity: 0.16 })
+  }
+  drawRoute(story, content, { x: 150, y: 400, width: 780, height: 700 }, [
+    { color: light['on-primary'], width: 38 },
+    { color: light.background, width: 20 },
+  ])
+  const panel = { x: 0, y: 1220, width: STORY_WIDTH_PX, height: 800 }
+  canvas.drawRRect(Skia.RRectXY(panel, 80, 80), story.createFill(light.background))
+
+  const colors = { primary: light['on-primary'], secondary: light['primary-text'] }
+  drawTitle(story, content, 1452, { ...colors, secondary: light['on-surface-variant'] })
+  content.stats.forEach((stat, index) =>
+    drawStat(story, stat, { x: MARGIN + index * 470, y: 1572, width: 450 }, colors)
+  )
+}
+
+/** Returns a JPEG. Import this module only after `graphics.loadSkia()`. */
+export function renderStoryCard(content: StoryContent): Uint8Array {
+  const story = createStoryCanvas(content.fonts)
+  try {
+    const photo =
+      content.photo && Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(content.photo))
+    if (photo) drawPhotoCard(story, content, story.registerResource(photo))
+    else drawRouteCard(story, content)
+    drawBrand(story, content.brandName)
+    story.surface.flush()
+    const image = story.registerResource(story.surface.makeImageSnapshot())
+    return image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY)
+  } finally {
+    story.dispose()
+  }
+}
