@@ -48,4 +48,39 @@ CREATE TABLE `vaccine_items` (
 	CONSTRAINT "vaccine_items_booster_weeks" CHECK(booster_weeks_override BETWEEN 2 AND 6)
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `vaccine_items_pet_protocol` ON `vaccine_items` (`pet_id`,`protocol_key`);
+CREATE UNIQUE INDEX `vaccine_items_pet_protocol` ON `vaccine_items` (`pet_id`,`protocol_key`);--> statement-breakpoint
+CREATE TABLE `active_walks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`pet_id` text NOT NULL,
+	`started_at` integer NOT NULL,
+	FOREIGN KEY (`pet_id`) REFERENCES `pets`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `active_walks_pet_id_unique` ON `active_walks` (`pet_id`);--> statement-breakpoint
+CREATE TABLE `walk_event_batches` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`walk_id` text NOT NULL,
+	`events` text NOT NULL,
+	FOREIGN KEY (`walk_id`) REFERENCES `active_walks`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `walk_event_batches_walk_id` ON `walk_event_batches` (`walk_id`);--> statement-breakpoint
+CREATE TABLE `walk_routes` (
+	`walk_id` text PRIMARY KEY NOT NULL,
+	`route` text NOT NULL,
+	FOREIGN KEY (`walk_id`) REFERENCES `walks`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `walks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`pet_id` text NOT NULL,
+	`started_at` integer NOT NULL,
+	`ended_at` integer NOT NULL,
+	`distance_m` real NOT NULL,
+	`duration_s` integer NOT NULL,
+	`kcal` real NOT NULL,
+	`potty_pins` text NOT NULL,
+	FOREIGN KEY (`pet_id`) REFERENCES `pets`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `walks_pet_id_started_at` ON `walks` (`pet_id`,`started_at`);
