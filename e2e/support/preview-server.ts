@@ -15,7 +15,7 @@ import {
   type SnapshotManifest,
 } from '../../dev/fakes/snapshot'
 
-const BUILD_DIRECTORY = path.join(__dirname, '../../dev/preview/dist')
+const BUILD_DIRECTORY = path.join(require.resolve('@patiyol/preview/package.json'), '../dist')
 
 export interface PreviewServer {
   url: string
