@@ -1,1 +1,7 @@
-export {}
+export * from './dose-interval'
+export * from './expand-occurrences'
+export * from './occurrence-status'
+export * from './rule'
+export * from './schedule-change'
+export * from './supply'
+export type { LogEntry, ReminderHistory, ScheduleVersion } from './timeline'
