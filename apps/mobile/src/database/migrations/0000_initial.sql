@@ -15,6 +15,45 @@ CREATE TABLE `pets` (
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `reminder_log_entries` (
+	`reminder_id` text NOT NULL,
+	`scheduled_at` text NOT NULL,
+	`status` text NOT NULL,
+	`actual_at` text NOT NULL,
+	`actual_timestamp_ms` integer NOT NULL,
+	`deducted_quantity` real DEFAULT 0 NOT NULL,
+	PRIMARY KEY(`reminder_id`, `scheduled_at`),
+	FOREIGN KEY (`reminder_id`) REFERENCES `reminders`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `reminder_log_entries_actual_time` ON `reminder_log_entries` (`reminder_id`,`status`,`actual_timestamp_ms`);--> statement-breakpoint
+CREATE TABLE `reminder_schedules` (
+	`reminder_id` text NOT NULL,
+	`from_date` text NOT NULL,
+	`rule` text NOT NULL,
+	`is_suspended` integer NOT NULL,
+	`first_day_times` text NOT NULL,
+	`prior_count` integer NOT NULL,
+	`waived_at` text,
+	PRIMARY KEY(`reminder_id`, `from_date`),
+	FOREIGN KEY (`reminder_id`) REFERENCES `reminders`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `reminders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`pet_id` text NOT NULL,
+	`type` text NOT NULL,
+	`title` text NOT NULL,
+	`amount` text,
+	`instructions` text,
+	`is_paused` integer DEFAULT false NOT NULL,
+	`supply` text,
+	`snooze` text,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`pet_id`) REFERENCES `pets`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `reminders_pet_id` ON `reminders` (`pet_id`);--> statement-breakpoint
 CREATE TABLE `settings` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text
