@@ -1,5 +1,26 @@
+import { useNavigation } from '@react-navigation/native'
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code'
+import Stethoscope from 'lucide-react-native/icons/stethoscope'
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { IconButton } from '../ui/IconButton'
 
-export function CommunityMapActions(): ReactElement | null {
-  return null
+export function CommunityMapActions(): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  return (
+    <>
+      <IconButton
+        icon={Stethoscope}
+        color="primary-text"
+        label={t('clinics.title')}
+        onPress={() => navigation.navigate('EmergencyVets')}
+      />
+      <IconButton
+        icon={ScanQrCode}
+        label={t('tags.scanner.title')}
+        onPress={() => navigation.navigate('TagScanner')}
+      />
+    </>
+  )
 }

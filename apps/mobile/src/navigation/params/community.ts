@@ -1,1 +1,5 @@
-export type CommunityParams = object
+export interface CommunityParams {
+  EmergencyVets: undefined
+  TagScanner: undefined
+  ScannedTag: { tagId: string }
+}
