@@ -1,3 +1,8 @@
+CREATE TABLE `pet_revocations` (
+	`pet_id` text PRIMARY KEY NOT NULL,
+	`revoked_user_id` text
+);
+--> statement-breakpoint
 CREATE TABLE `pets` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
