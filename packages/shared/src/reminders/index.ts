@@ -1,3 +1,4 @@
+export * from './adherence'
 export * from './dose-interval'
 export * from './expand-occurrences'
 export * from './occurrence-status'

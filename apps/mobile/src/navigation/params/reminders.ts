@@ -1,1 +1,4 @@
-export type RemindersParams = object
+export interface RemindersParams {
+  ReminderForm: { petId: string; reminderId?: string }
+  ReminderDetail: { reminderId: string }
+}
