@@ -11,7 +11,9 @@ import type { TFunction } from 'i18next'
 import type { ReminderRow, ReminderType } from '../../database/schema/reminders'
 import type { Formatter } from '../../i18n/formatter'
 
-export const WEEKDAYS = (['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'] as const).map((key, index) => ({ key, weekday: index + 1 }))
+export const WEEKDAYS = (
+  ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'] as const
+).map((key, index) => ({ key, weekday: index + 1 }))
 
 /** "Thyroid pill, 2.5 mg". */
 export function formatReminderTitle(reminder: Pick<ReminderRow, 'title' | 'amount'>): string {
@@ -25,7 +27,10 @@ export function getCompletionKey(type: ReminderType): 'given' | 'done' {
 
 function formatList(items: string[], t: TFunction): string {
   if (items.length < 2) return items.join('')
-  return t('reminders.rule.list', { items: items.slice(0, -1).join(', '), lastItem: items.at(-1) ?? '' })
+  return t('reminders.rule.list', {
+    items: items.slice(0, -1).join(', '),
+    lastItem: items.at(-1) ?? '',
+  })
 }
 
 function describeRepeat(rule: ReminderRule, t: TFunction, formatter: Formatter): string {
