@@ -1,0 +1,49 @@
+import {
+  EARTH_RADIUS_M,
+  getCircleBoundingBox,
+  getGeohashCover,
+  RADIANS_PER_DEGREE,
+  type Coordinates,
+} from '@patiyol/shared'
+import { sql, type Column, type SQL } from 'drizzle-orm'
+
+const GEOHASH_ALPHABET = '0123456789bcdefghjkmnpqrstuvwxyz'
+const MAX_RADIUS_CELL_COUNT = 32
+
+type PositionColumns = Record<'lat' | 'lng' | 'geohash', Column>
+
+function getNextSibling(cell: string): string {
+  return cell.slice(0, -1) + (GEOHASH_ALPHABET[GEOHASH_ALPHABET.indexOf(cell.slice(-1)) + 1] ?? '~')
+}
+
+/** Consecutive cells are merged, since each range costs one index descent. */
+export function isInCells(geohashColumn: Column, cells: string[]): SQL {
+  const ranges: { first: string; last: string }[] = []
+  for (const cell of cells.toSorted()) {
+    const range = ranges.at(-1)
+    if (range && cell.startsWith(range.last)) continue
+    if (range && cell === getNextSibling(range.last)) range.last = cell
+    else ranges.push({ first: cell, last: cell })
+  }
+  const conditions = ranges.map(
+    ({ first, last }) => sql`${geohashColumn} between ${first} and ${`${last}~`}`
+  )
+  return sql`(${sql.join(conditions, sql` or `)})`
+}
+
+/** The exact test, by the haversine formula. On its own it scans the whole table. */
+export function isWithinDistance(
+  table: PositionColumns,
+  center: Coordinates,
+  radiusM: number
+): SQL {
+  const maxHaversine = Math.sin(radiusM / EARTH_RADIUS_M / 2) ** 2
+  return sql`sin(radians(${table.lat} - ${center.lat}) / 2) ^ 2
+    + ${Math.cos(center.lat * RADIANS_PER_DEGREE)} * cos(radians(${table.lat}))
+    * sin(radians(${table.lng} - ${center.lng}) / 2) ^ 2 <= ${maxHaversine}`
+}
+
+export function isWithinRadius(table: PositionColumns, center: Coordinates, radiusM: number): SQL {
+  const cells = getGeohashCover(getCircleBoundingBox(center, radiusM), MAX_RADIUS_CELL_COUNT)
+  return sql`(${isInCells(table.geohash, cells)} and ${isWithinDistance(table, center, radiusM)})`
+}

@@ -1,0 +1,59 @@
+import type { DevicePlatform, Language } from '@patiyol/shared'
+import {
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core'
+import { geohash, WITH_TIME_ZONE } from './columns'
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().notNull().unique(),
+  createdAt: timestamp(WITH_TIME_ZONE).notNull(),
+})
+
+export const signInCodes = pgTable('sign_in_codes', {
+  emailHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  salt: text().notNull(),
+  attemptCount: integer().notNull(),
+  expiresAt: timestamp(WITH_TIME_ZONE).notNull(),
+})
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    tokenHash: text().notNull().unique('sessions_token_hash_unique'),
+    lastUsedAt: timestamp(WITH_TIME_ZONE).notNull(),
+  },
+  table => [index().on(table.userId)]
+)
+
+export const devices = pgTable(
+  'devices',
+  {
+    pushToken: text().primaryKey(),
+    sessionId: uuid()
+      .notNull()
+      .unique('devices_session_id_unique')
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    platform: text().$type<DevicePlatform>().notNull(),
+    language: text().$type<Language>().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    geohash: geohash(),
+    updatedAt: timestamp(WITH_TIME_ZONE).notNull(),
+  },
+  table => [index().on(table.geohash), index().on(table.userId)]
+)

@@ -1,0 +1,7 @@
+export * from './accounts'
+export * from './clinics'
+export * from './deals'
+export * from './infrastructure'
+export * from './map-items'
+export * from './moderation'
+export * from './tags'

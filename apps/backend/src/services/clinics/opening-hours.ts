@@ -1,0 +1,67 @@
+import { toWallClockTime, type Clinic } from '@patiyol/shared'
+import OpeningHours from 'opening_hours'
+
+export interface ClinicSchedule {
+  openingHours: string | null
+  timeZone: string
+  countryCode: string
+}
+
+export interface OpeningState extends Pick<Clinic, 'isAlwaysOpen' | 'closingTime'> {
+  status: Clinic['status'] | 'closed'
+}
+
+const UNKNOWN_STATE: OpeningState = { status: 'unknown', isAlwaysOpen: false, closingTime: null }
+const CLOSED_STATE: OpeningState = { ...UNKNOWN_STATE, status: 'closed' }
+
+// Parsing takes about a millisecond. The cache is bounded by the distinct values in the dataset.
+const parsedHoursCache = new Map<string, OpeningHours | null>()
+
+function parseOpeningHours(text: string, countryCode: string): OpeningHours | null {
+  // Turkish writes "24/7" as "7/24" or "24 saat", which the parser would read as a date or a time.
+  const value = /^(7\s*[/x]\s*24|24 saat)( açık)?$/i.test(text) ? '24/7' : text
+  // Coordinates are withheld: the parser would compute sunrise in the server's time zone.
+  const location = { address: { country_code: countryCode, state: '' } }
+  try {
+    return new OpeningHours(value, location as ConstructorParameters<typeof OpeningHours>[1])
+  } catch {
+    return null
+  }
+}
+
+function getParsedHours(text: string, countryCode: string): OpeningHours | null {
+  const key = `${countryCode}:${text}`
+  if (!parsedHoursCache.has(key)) parsedHoursCache.set(key, parseOpeningHours(text, countryCode))
+  return parsedHoursCache.get(key) ?? null
+}
+
+function addLocalDays(date: Date, dayCount: number): Date {
+  const result = new Date(date)
+  result.setDate(result.getDate() + dayCount)
+  return result
+}
+
+function evaluateHours(hours: OpeningHours, localDate: Date): OpeningState {
+  if (hours.getUnknown(localDate)) return UNKNOWN_STATE
+  if (!hours.getState(localDate)) return CLOSED_STATE
+  const weekEnd = addLocalDays(localDate, 7)
+  const closingDate = hours.getNextChange(localDate, weekEnd) ?? weekEnd
+  return {
+    status: 'open',
+    isAlwaysOpen: closingDate >= weekEnd,
+    closingTime:
+      closingDate < addLocalDays(localDate, 1) ? closingDate.toTimeString().slice(0, 5) : null,
+  }
+}
+
+export function getOpeningState(schedule: ClinicSchedule, nowMs: number): OpeningState {
+  const hours = schedule.openingHours && getParsedHours(schedule.openingHours, schedule.countryCode)
+  if (!hours) return UNKNOWN_STATE
+  try {
+    // The parser reads a Date's local fields, so they are set to the clinic's wall-clock time.
+    return evaluateHours(hours, new Date(toWallClockTime(nowMs, schedule.timeZone)))
+  } catch {
+    // Some values parse and then fail, such as school holidays of a year without data.
+    return UNKNOWN_STATE
+  }
+}
