@@ -1,3 +1,19 @@
+CREATE TABLE `deal_catalogs` (
+	`etag` text,
+	`app_version` text NOT NULL,
+	`fetched_at_ms` integer NOT NULL,
+	`deals` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `saved_deals` (
+	`id` text PRIMARY KEY NOT NULL,
+	`deal` text NOT NULL,
+	`is_withdrawn` integer DEFAULT false NOT NULL,
+	`is_reminder_enabled` integer DEFAULT false NOT NULL,
+	`used_at` integer,
+	`saved_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `pet_revocations` (
 	`pet_id` text PRIMARY KEY NOT NULL,
 	`revoked_user_id` text
