@@ -1,14 +1,69 @@
-import type { Coordinates } from '@patiyol/shared'
+import { roundDevicePosition, type Coordinates } from '@patiyol/shared'
+import { useIsFocused, useNavigation } from '@react-navigation/native'
+import { useEffect, useEffectEvent, useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
 import type { MapCircle, MapMarker } from '../../platform/map-view'
+import { NEARBY_HAZARD_RADIUS_M, sortByDistance } from '../../services/hazards/hazard-proximity'
+import { getSnapshotCells, refreshHazardSnapshot } from '../../services/hazards/hazard-snapshot'
+import { createPinCircles, createPinMarker } from '../map/map-markers'
+import { HAZARD_ICONS } from '../map/point-appearance'
+import { useItemEvents } from '../server/use-live-cells'
+import { useClock } from '../use-clock'
+import { useServiceContext } from '../use-service-context'
+import { usePalette } from '../use-theme'
+import { useHazardPrefetch } from './use-hazard-prefetch'
+import { useHazardSnapshot } from './use-hazard-records'
 
-interface HazardOverlays {
-  markers: MapMarker[]
-  circles: MapCircle[]
-}
-
-const EMPTY_OVERLAYS: HazardOverlays = { markers: [], circles: [] }
+const MAX_WALK_MARKER_COUNT = 50
 
 /** Stores the hazards around `position` for the location task, and returns them for a map. */
-export function useWalkHazards(_position: Coordinates | null): HazardOverlays {
-  return EMPTY_OVERLAYS
+export function useWalkHazards(position: Coordinates | null): {
+  markers: MapMarker[]
+  circles: MapCircle[]
+} {
+  const { t } = useTranslation()
+  const context = useServiceContext()
+  const navigation = useNavigation()
+  const palette = usePalette()
+  const snapshot = useHazardSnapshot()
+  const { nowMs } = useClock()
+  // Rounded, so that the markers are not rebuilt for each fix.
+  const { lat, lng }: Partial<Coordinates> = position ? roundDevicePosition(position) : {}
+  const center = useMemo(
+    () => (lat === undefined || lng === undefined ? null : { lat, lng }),
+    [lat, lng]
+  )
+  const isVisible = useIsFocused() && center !== null
+
+  function forceRefresh(): void {
+    if (center) void refreshHazardSnapshot(context, center, { isForced: true })
+  }
+  const handleAppear = useEffectEvent(forceRefresh)
+  useEffect(() => {
+    if (isVisible) handleAppear()
+  }, [isVisible])
+  useHazardPrefetch(center)
+  useItemEvents(isVisible ? getSnapshotCells(center) : [], events => {
+    if (!events || events.some(event => event.kind === 'hazard')) forceRefresh()
+  })
+
+  return useMemo(() => {
+    const hazards =
+      snapshot && center ? sortByDistance(snapshot.hazards, center, NEARBY_HAZARD_RADIUS_M) : []
+    const pins = hazards
+      .filter(hazard => nowMs < hazard.expiresAtMs)
+      .slice(0, MAX_WALK_MARKER_COUNT)
+      .map(hazard => ({
+        ...hazard,
+        icon: HAZARD_ICONS[hazard.hazardType],
+        tone: 'error' as const,
+        label: t(`hazards.titles.${hazard.hazardType}`),
+        circle: { radiusM: hazard.radiusM },
+        onPress: () => navigation.navigate('PointDetail', { pointId: hazard.id }),
+      }))
+    return {
+      markers: pins.map(pin => createPinMarker(pin, palette)),
+      circles: createPinCircles(pins, palette),
+    }
+  }, [center, navigation, nowMs, palette, snapshot, t])
 }

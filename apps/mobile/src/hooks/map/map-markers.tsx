@@ -23,17 +23,17 @@ export function renderMarkerDisc(
 export function createPinMarker(
   { id, lat, lng, icon: Glyph, tone, label, onPress }: MarkerPin,
   palette: Palette,
-  isSelected = false
+  isProminent = false
 ): MapMarker {
   const color = palette[TONES[tone].foreground]
-  const size = isSelected ? 44 : 36
+  const size = isProminent ? 44 : 36
   return {
     id,
     lat,
     lng,
     onPress,
     accessibilityLabel: label,
-    zIndex: (isSelected ? 10 : 1) + (tone === 'error' ? 2 : 0),
+    zIndex: (isProminent ? 10 : 1) + (tone === 'error' ? 2 : 0),
     contentKey: [Glyph.displayName, color, size].join(),
     content: renderMarkerDisc(
       { size, color, borderColor: palette.surface },

@@ -5,6 +5,7 @@ import {
   type QueryKey,
   type UseQueryOptions,
 } from '@tanstack/react-query'
+import type { TFunction } from 'i18next'
 import { useTranslation } from 'react-i18next'
 import { ApiError, isConnectionError, type RequestErrorCode } from '../../api/api-error'
 import type { ApiClient } from '../../api/client'
@@ -17,6 +18,7 @@ import { useServiceContext } from '../use-service-context'
 import { useIsOnline } from './use-is-online'
 
 const DEFAULT_STALE_TIME_MS = 15 * SECOND_MS
+const SIGN_IN_REQUIRED_ERROR = new ApiError('sign_in_required', 'The query requires a session')
 
 type FetchData<Data> = (api: ApiClient, signal: AbortSignal) => Promise<Data>
 
@@ -59,9 +61,19 @@ export function getServerQueryOptions<Data>(
   }
 }
 
-function getErrorCode(error: Error | null, isOnline: boolean): RequestErrorCode | null {
+export function getQueryFailure(
+  t: TFunction,
+  error: Error | null,
+  isOnline: boolean
+): Pick<ServerQuery<unknown>, 'isOffline' | 'errorCode' | 'errorMessage'> {
   const code = error && (error instanceof ApiError ? error.code : 'internal_error')
-  return isOnline || code === 'not_found' ? code : 'offline'
+  const errorCode =
+    isOnline || code === 'not_found' || code === 'sign_in_required' ? code : 'offline'
+  return {
+    isOffline: !isOnline || isConnectionError(error),
+    errorCode,
+    errorMessage: errorCode && t(`account.errors.${errorCode}`),
+  }
 }
 
 /** A query over the backend. `key` starts with the name of the resource. */
@@ -84,15 +96,13 @@ export function useServerQuery<Data>(
     staleTime: staleTimeMs,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   })
-  const errorCode = isAllowed ? getErrorCode(query.error, isOnline) : 'sign_in_required'
-  const entry = isAllowed && errorCode !== 'not_found' ? query.data : undefined
+  const failure = getQueryFailure(t, isAllowed ? query.error : SIGN_IN_REQUIRED_ERROR, isOnline)
+  const entry = isAllowed && failure.errorCode !== 'not_found' ? query.data : undefined
   return {
     data: entry?.value,
     fetchedAtMs: entry?.fetchedAtMs,
     isFetching: query.isFetching,
-    isOffline: !isOnline || isConnectionError(query.error),
-    errorCode,
-    errorMessage: errorCode && t(`account.errors.${errorCode}`),
+    ...failure,
     async refetch() {
       // Offline, the promise would stay pending until the connection returns.
       if (isOnline && isAllowed) await query.refetch()

@@ -1,0 +1,59 @@
+import type { HazardVote } from '@patiyol/shared'
+import Check from 'lucide-react-native/icons/check'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { usePointMutation } from '../../hooks/map/use-point-mutation'
+import { useIsOnline } from '../../hooks/server/use-is-online'
+import { voteOnHazard } from '../../services/hazards/hazard-reports'
+import { showToast } from '../../store/overlay-store'
+import { Button } from '../ui/Button'
+
+interface HazardVoteButtonsProps {
+  hazardId: string
+  /** For a screen that has another primary action. */
+  isSecondary?: boolean
+}
+
+export function HazardVoteButtons({ hazardId, isSecondary }: HazardVoteButtonsProps): ReactElement {
+  const { t } = useTranslation()
+  const isOnline = useIsOnline()
+  const { mutateAsync, isPending } = usePointMutation(
+    (context, vote: HazardVote) => voteOnHazard(context, { hazardId, vote }),
+    {
+      showsErrorToast: true,
+    }
+  )
+
+  async function voteGone(): Promise<void> {
+    const { active } = await mutateAsync('resolve')
+    showToast({
+      message: t(active ? 'hazards.votes.needsSecond' : 'hazards.votes.removed'),
+      action: { label: t('common.undo'), onPress: () => mutateAsync('confirm') },
+    })
+  }
+
+  const buttonProps = {
+    className: 'grow basis-32',
+    size: isSecondary ? 'small' : 'medium',
+    haptic: 'selection',
+    isDisabled: !isOnline || isPending,
+  } as const
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      <Button
+        {...buttonProps}
+        variant={isSecondary ? 'tonal' : 'primary'}
+        icon={Check}
+        label={t('hazards.votes.confirm')}
+        onPress={() => mutateAsync('confirm')}
+      />
+      <Button
+        {...buttonProps}
+        variant="outline"
+        label={t('hazards.votes.resolve')}
+        onPress={voteGone}
+      />
+    </View>
+  )
+}

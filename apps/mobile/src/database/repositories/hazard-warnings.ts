@@ -1,0 +1,30 @@
+import type { HazardVote } from '@patiyol/shared'
+import { eq } from 'drizzle-orm'
+import type { DatabaseExecutor } from '../database'
+import { hazardWarnings, type HazardWarning } from '../schema/hazards'
+
+export function selectHazardWarnings(
+  db: DatabaseExecutor,
+  walkId: string
+): Promise<HazardWarning[]> {
+  return db
+    .select()
+    .from(hazardWarnings)
+    .where(eq(hazardWarnings.walkId, walkId))
+    .orderBy(hazardWarnings.warnedAt)
+}
+
+export async function insertHazardWarnings(
+  db: DatabaseExecutor,
+  warnings: HazardWarning[]
+): Promise<void> {
+  await db.insert(hazardWarnings).values(warnings).onConflictDoNothing()
+}
+
+export async function updateWarningVote(
+  db: DatabaseExecutor,
+  hazardId: string,
+  vote: HazardVote
+): Promise<void> {
+  await db.update(hazardWarnings).set({ vote }).where(eq(hazardWarnings.hazardId, hazardId))
+}

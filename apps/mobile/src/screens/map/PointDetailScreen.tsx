@@ -1,0 +1,82 @@
+import { MAX_CELL_PRECISION, type SharedPoint } from '@patiyol/shared'
+import { useIsFocused } from '@react-navigation/native'
+import MapIcon from 'lucide-react-native/icons/map'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { PointDetails } from '../../components/map/PointDetails'
+import { OfflineBanner } from '../../components/server/OfflineBanner'
+import { ServerQueryContent } from '../../components/server/ServerQueryContent'
+import { IconButton } from '../../components/ui/IconButton'
+import { Screen } from '../../components/ui/Screen'
+import { createPinCircles, createPinMarker } from '../../hooks/map/map-markers'
+import { getPointAppearance, getPointTypeName } from '../../hooks/map/point-appearance'
+import { usePoint } from '../../hooks/map/use-point'
+import { useLiveCells } from '../../hooks/server/use-live-cells'
+import { usePlatform } from '../../hooks/use-service-context'
+import { usePalette, useThemeName } from '../../hooks/use-theme'
+import type { StackScreenProps } from '../../navigation/params'
+import { getRegionAround } from '../../services/map/map-region'
+
+const VIEW_MARGIN_M = 120
+
+function PointLocation({ point }: { point: SharedPoint }): ReactElement {
+  const { t } = useTranslation()
+  const { MapView } = usePlatform().views
+  const palette = usePalette()
+  const circle = point.kind === 'hazard' ? { radiusM: point.radiusM } : undefined
+  const pin = { ...point, ...getPointAppearance(point), label: getPointTypeName(t, point), circle }
+  return (
+    <View className="h-56 overflow-hidden rounded-card border border-divider">
+      <MapView
+        key={[point.geohash, circle?.radiusM].join()}
+        themeName={useThemeName()}
+        accessibilityLabel={t('map.position.label')}
+        isInteractive={false}
+        initialRegion={getRegionAround(point, (circle?.radiusM ?? 0) + VIEW_MARGIN_M)}
+        markers={[createPinMarker(pin, palette)]}
+        circles={createPinCircles([pin], palette)}
+      />
+    </View>
+  )
+}
+
+export function PointDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'PointDetail'>): ReactElement {
+  const { t } = useTranslation()
+  const query = usePoint(route.params.pointId)
+  const { data } = query
+  useLiveCells(useIsFocused() && data ? [data.geohash.slice(0, MAX_CELL_PRECISION)] : [])
+
+  return (
+    <Screen
+      title={t(data?.kind === 'hazard' ? 'hazards.detailTitle' : 'map.point.title')}
+      actions={
+        data && (
+          <IconButton
+            icon={MapIcon}
+            label={t('map.point.showOnMap')}
+            onPress={() =>
+              navigation.popTo('Tabs', {
+                screen: 'Map',
+                params: { focus: { lat: data.lat, lng: data.lng } },
+              })
+            }
+          />
+        )
+      }
+    >
+      <ServerQueryContent query={query}>
+        {point => (
+          <>
+            <OfflineBanner query={query} />
+            <PointLocation point={point} />
+            <PointDetails point={point} onRemoved={() => navigation.goBack()} />
+          </>
+        )}
+      </ServerQueryContent>
+    </Screen>
+  )
+}

@@ -1,0 +1,59 @@
+import {
+  DUPLICATE_HAZARD_DISTANCE_M,
+  getCircleBoundingBox,
+  getQueryCells,
+  type Hazard,
+  type HazardVote,
+  type SharedPoint,
+} from '@patiyol/shared'
+import { fetchPoints, patchPoint } from '../../api/points'
+import { updateWarningVote } from '../../database/repositories/hazard-warnings'
+import { getApiClient } from '../account/session'
+import type { ServiceContext } from '../context'
+import { recordError } from '../crash-reports'
+import type { HazardFormOutput } from '../map/point-form'
+import { savePoint } from '../map/save-point'
+import { removeHazardDraft } from './hazard-drafts'
+import { sortByDistance, type WithDistance } from './hazard-proximity'
+import { muteHazardForCurrentWalk } from './walk-hazards'
+
+/** The nearest other hazard of the same type within 30 m. */
+export async function findDuplicateHazard(
+  context: ServiceContext,
+  { id, hazardType, position }: HazardFormOutput
+): Promise<WithDistance<Hazard> | null> {
+  const cells = getQueryCells(getCircleBoundingBox(position, DUPLICATE_HAZARD_DISTANCE_M))
+  const items = cells ? (await fetchPoints(getApiClient(context), cells)).items : []
+  // The report is already listed when only the response to an earlier attempt was lost.
+  if (items.some(point => point.id === id)) return null
+  const candidates = items
+    .filter(point => point.kind === 'hazard')
+    .filter(hazard => hazard.hazardType === hazardType)
+  return sortByDistance(candidates, position, DUPLICATE_HAZARD_DISTANCE_M)[0] ?? null
+}
+
+export async function voteOnHazard(
+  context: ServiceContext,
+  { hazardId, vote }: { hazardId: string; vote: HazardVote }
+): Promise<SharedPoint> {
+  const hazard = await patchPoint(getApiClient(context), hazardId, { action: vote })
+  await context.database
+    .write(db => updateWarningVote(db, hazardId, vote))
+    .catch((error: unknown) => recordError(context.platform, error))
+  return hazard
+}
+
+/** Publishes the report or, given `duplicateId`, confirms that hazard in its place. */
+export async function sendHazardReport(
+  context: ServiceContext,
+  { values, duplicateId }: { values: HazardFormOutput; duplicateId: string | null }
+): Promise<SharedPoint> {
+  muteHazardForCurrentWalk(context, duplicateId ?? values.id)
+  const hazard = await (duplicateId
+    ? voteOnHazard(context, { hazardId: duplicateId, vote: 'confirm' })
+    : savePoint(context, values))
+  await removeHazardDraft(context, values.id).catch((error: unknown) =>
+    recordError(context.platform, error)
+  )
+  return hazard
+}
