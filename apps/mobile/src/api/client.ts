@@ -21,9 +21,20 @@ export interface ApiRequest {
   signal?: AbortSignal
 }
 
+export interface TaggedData<Data> {
+  data: Data
+  etag: string | null
+}
+
 /** Each method rejects with an ApiError. */
 export interface ApiClient {
   requestData<Data>(schema: z.ZodType<Data>, request: ApiRequest): Promise<Data>
+  /** A conditional request. Resolves to null when the resource still has `etag`. */
+  requestIfChanged<Data>(
+    schema: z.ZodType<Data>,
+    request: ApiRequest,
+    etag: string | null
+  ): Promise<TaggedData<Data> | null>
   /** Ignores the response body. */
   sendRequest(request: ApiRequest): Promise<void>
 }
@@ -45,10 +56,17 @@ function toApiError({ status, data }: AxiosResponse): ApiError {
       )
 }
 
+function parseBody<Data>(schema: z.ZodType<Data>, response: AxiosResponse): Data {
+  const result = schema.safeParse(response.data)
+  if (result.success) return result.data
+  const fieldPath = result.error.issues[0]?.path.join('.')
+  throw new ApiError('response_invalid', `Response violates its schema at "${fieldPath}"`)
+}
+
 export function createApiClient(options: ApiClientOptions): ApiClient {
   const httpClient = axios.create({ baseURL: options.baseUrl, validateStatus: null })
 
-  async function fetchBody(request: ApiRequest): Promise<unknown> {
+  async function fetchResponse(request: ApiRequest, etag?: string | null): Promise<AxiosResponse> {
     if (!options.isOnline()) throw new ApiError('offline', 'The device has no connection')
     const sessionToken = request.token === undefined ? await options.getToken() : null
     const token = request.token ?? sessionToken
@@ -60,6 +78,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         data: request.body,
         headers: {
           ...(token && { Authorization: `Bearer ${token}` }),
+          ...(etag && { 'If-None-Match': etag }),
           // Without it axios labels the body as URL-encoded, which Android rejects for a FormData.
           ...(request.body instanceof FormData && { 'Content-Type': 'multipart/form-data' }),
         },
@@ -70,7 +89,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         // An AxiosError holds the request headers, so it is not kept as the cause.
         throw new ApiError('unreachable', error.message)
       })
-    if (response.status < 300) return response.data
+    if (response.status < 300 || (etag && response.status === 304)) return response
 
     const error = toApiError(response)
     if (sessionToken && error.code === 'unauthenticated')
@@ -80,13 +99,15 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 
   return {
     async requestData(schema, request) {
-      const result = schema.safeParse(await fetchBody(request))
-      if (result.success) return result.data
-      const fieldPath = result.error.issues[0]?.path.join('.')
-      throw new ApiError('response_invalid', `Response violates its schema at "${fieldPath}"`)
+      return parseBody(schema, await fetchResponse(request))
+    },
+    async requestIfChanged(schema, request, etag) {
+      const response = await fetchResponse(request, etag)
+      if (response.status === 304) return null
+      return { data: parseBody(schema, response), etag: response.headers.etag ?? null }
     },
     async sendRequest(request) {
-      await fetchBody(request)
+      await fetchResponse(request)
     },
   }
 }
