@@ -14,6 +14,33 @@ CREATE TABLE `saved_deals` (
 	`saved_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `hazard_drafts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hazard_type` text NOT NULL,
+	`lat` real NOT NULL,
+	`lng` real NOT NULL,
+	`radius_m` integer NOT NULL,
+	`note` text,
+	`photo_path` text,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `hazard_snapshots` (
+	`lat` real NOT NULL,
+	`lng` real NOT NULL,
+	`fetched_at` integer NOT NULL,
+	`hazards` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `hazard_warnings` (
+	`walk_id` text NOT NULL,
+	`hazard_id` text NOT NULL,
+	`hazard_type` text NOT NULL,
+	`warned_at` integer NOT NULL,
+	`vote` text,
+	PRIMARY KEY(`walk_id`, `hazard_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `pet_revocations` (
 	`pet_id` text PRIMARY KEY NOT NULL,
 	`revoked_user_id` text
