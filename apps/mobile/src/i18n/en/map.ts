@@ -63,6 +63,7 @@ export const map = {
     title: 'Map pin',
     distance: '{{distance}} away',
     added: 'added {{age}}',
+    directions: 'Directions',
     showOnMap: 'Show on the map',
     remove: 'Remove from the map',
     removeQuestion: 'Remove “{{title}}”?',

@@ -64,6 +64,7 @@ export const map: Translation<typeof source> = {
     title: 'Harita noktası',
     distance: '{{distance}} uzakta',
     added: '{{age}} eklendi',
+    directions: 'Yol tarifi',
     showOnMap: 'Haritada göster',
     remove: 'Haritadan kaldır',
     removeQuestion: '“{{title}}” kaldırılsın mı?',
