@@ -14,7 +14,7 @@ function getJsonByteCount(value: unknown): number {
   return new TextEncoder().encode(JSON.stringify(value)).length + 1
 }
 
-/** The newest query of every resource comes first, so that browsing the map cannot evict the deals. */
+/** The newest query of every resource comes first, so that browsing the map cannot evict the clinics. */
 function sortByPriority(queries: PersistedQuery[]): { query: PersistedQuery; byteCount: number }[] {
   const resourceCounts = new Map<unknown, number>()
   return [...queries]

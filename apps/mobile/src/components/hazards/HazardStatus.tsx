@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, isPointActive, type Hazard } from '@patiyol/shared'
-import { CommonActions, useNavigation } from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
 import Phone from 'lucide-react-native/icons/phone'
@@ -87,7 +87,7 @@ export function HazardStatus({ hazard }: { hazard: Hazard }): ReactElement {
             tone="error"
             icon={Phone}
             message={t('hazards.findVet')}
-            onPress={() => navigation.dispatch(CommonActions.navigate('EmergencyVets'))}
+            onPress={() => navigation.navigate('EmergencyVets')}
           />
           <AppText variant="small" color="on-surface-variant">
             {t('hazards.vetAdvice')}

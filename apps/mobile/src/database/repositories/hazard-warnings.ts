@@ -1,5 +1,5 @@
 import type { HazardVote } from '@patiyol/shared'
-import { eq } from 'drizzle-orm'
+import { eq, lt } from 'drizzle-orm'
 import type { DatabaseExecutor } from '../database'
 import { hazardWarnings, type HazardWarning } from '../schema/hazards'
 
@@ -19,6 +19,13 @@ export async function insertHazardWarnings(
   warnings: HazardWarning[]
 ): Promise<void> {
   await db.insert(hazardWarnings).values(warnings).onConflictDoNothing()
+}
+
+export async function deleteWarningsBefore(
+  db: DatabaseExecutor,
+  timestampMs: number
+): Promise<void> {
+  await db.delete(hazardWarnings).where(lt(hazardWarnings.warnedAt, timestampMs))
 }
 
 export async function updateWarningVote(

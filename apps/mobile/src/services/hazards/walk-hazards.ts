@@ -1,6 +1,7 @@
-import { MINUTE_MS, type LocationFix } from '@patiyol/shared'
+import { HAZARD_TTL_MS, MINUTE_MS, type LocationFix } from '@patiyol/shared'
 import type { TFunction } from 'i18next'
 import {
+  deleteWarningsBefore,
   insertHazardWarnings,
   selectHazardWarnings,
 } from '../../database/repositories/hazard-warnings'
@@ -102,7 +103,10 @@ async function warnOfNewHazards(
     announceHazard(context, hazards[0], hazards.length - 1).catch((error: unknown) =>
       recordError(platform, error)
     ),
-    database.write(db => insertHazardWarnings(db, warnings)),
+    database.write(async db => {
+      await deleteWarningsBefore(db, fix.t - HAZARD_TTL_MS)
+      await insertHazardWarnings(db, warnings)
+    }),
   ])
 }
 
