@@ -80,7 +80,7 @@ function applyAction(session: WalkSession, kind: WalkAction, t: number): Partial
   switch (kind) {
     case 'pee':
     case 'poop':
-      return { pins: [...pins, { kind, t, position: track.filter?.position ?? null }] }
+      return { pins: [...pins, { kind, t, position: track.filter?.lastAcceptedFix ?? null }] }
     case 'undoPin':
       return { pins: pins.slice(0, -1) }
     case 'pause':

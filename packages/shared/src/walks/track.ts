@@ -1,12 +1,17 @@
 import { SECOND_MS } from '../dates'
 import { getDistanceM, type Coordinates } from '../geo'
-import { isUsableFix, type LocationFix } from './location-fix'
+import { isUsableFix, MAX_FIX_ACCURACY_M, type LocationFix } from './location-fix'
 import { interpolatePosition, type Route, type RoutePoint } from './route'
 
 const MAX_SPEED_MPS = 25 / 3.6
 /** Consecutive fixes that fail the speed filter but agree with each other restart the route. */
 const RESTART_FIX_COUNT = 3
+/** A fix with an accuracy of 10 m is smoothed over 2 s. */
 const SMOOTHING_S_PER_ACCURACY_M = 0.2
+/** Half a minute of movement at one fix a second. */
+const SPEED_SAMPLE_COUNT = 31
+const MIN_MOVING_SPEED_MPS = 0.2
+/** A larger step would cut the corners of a walk with many turns. */
 const MIN_STEP_M = 2
 
 /** A linked list, newest first, so that the immutable reducer appends in constant time. */
@@ -22,6 +27,8 @@ interface SegmentFilter {
   lastAcceptedFix: LocationFix
   /** The position without jitter. */
   position: Coordinates
+  /** Speeds implied by recent fixes. Stops are left out, so that walking on is not throttled. */
+  speedsMps: readonly number[]
   outliers: readonly LocationFix[]
 }
 
@@ -34,7 +41,7 @@ export interface Track {
 
 export const EMPTY_TRACK: Track = { path: null, filter: null, lastUsableFixMs: -Infinity }
 
-export function isReachable(from: RoutePoint, to: RoutePoint): boolean {
+function isReachable(from: RoutePoint, to: RoutePoint): boolean {
   return getDistanceM(from, to) <= (MAX_SPEED_MPS * (to.t - from.t)) / SECOND_MS
 }
 
@@ -43,7 +50,13 @@ function startSegment(previous: PathNode | null, fix: LocationFix): Track {
   const path = { lat, lng, t, distanceM: previous?.distanceM ?? 0, isSegmentStart: true, previous }
   return {
     path,
-    filter: { firstNode: path, lastAcceptedFix: fix, position: { lat, lng }, outliers: [] },
+    filter: {
+      firstNode: path,
+      lastAcceptedFix: fix,
+      position: { lat, lng },
+      speedsMps: [],
+      outliers: [],
+    },
     lastUsableFixMs: t,
   }
 }
@@ -60,23 +73,47 @@ function addOutlier(path: PathNode, filter: SegmentFilter, fix: LocationFix): Tr
   return outliers.reduce(addFix, { ...EMPTY_TRACK, path: isSpurious ? firstNode.previous : path })
 }
 
+/** While the receiver reports no speed, movement within the fix's accuracy is drift. */
+function getMinStepM({ speedMps, accuracyM }: LocationFix, movingStepM: number): number {
+  const isStationary = speedMps !== null && speedMps >= 0 && speedMps < MIN_MOVING_SPEED_MPS
+  return isStationary ? accuracyM : movingStepM
+}
+
+function appendNode(path: PathNode, { lat, lng, t }: RoutePoint, minStepM: number): PathNode {
+  const stepM = getDistanceM(path, { lat, lng })
+  if (stepM <= minStepM) return path
+  return { lat, lng, t, distanceM: path.distanceM + stepM, isSegmentStart: false, previous: path }
+}
+
+function getMedian(values: readonly number[]): number {
+  return Float64Array.from(values).sort()[Math.floor(values.length / 2)] ?? 0
+}
+
 function extendSegment(path: PathNode, filter: SegmentFilter, fix: LocationFix): Track {
   const intervalS = (fix.t - filter.lastAcceptedFix.t) / SECOND_MS
-  const gain = 1 - Math.exp(-intervalS / (SMOOTHING_S_PER_ACCURACY_M * fix.accuracyM))
-  const position = interpolatePosition(filter.position, fix, gain)
-  const stepM = getDistanceM(path, position)
+  const impliedSpeedMps = getDistanceM(filter.lastAcceptedFix, fix) / intervalS
+  // An unknown speed is -1 on iOS and 0 on Android.
+  const speedMps = fix.speedMps !== null && fix.speedMps > 0 ? fix.speedMps : impliedSpeedMps
+  const speedsMps =
+    speedMps < MIN_MOVING_SPEED_MPS
+      ? filter.speedsMps
+      : [...filter.speedsMps.slice(1 - SPEED_SAMPLE_COUNT), impliedSpeedMps]
+
+  // The position follows the fix no faster than the walker has been moving, within a bounded lag.
+  const offsetM = getDistanceM(filter.position, fix)
+  const gain = Math.min(1, intervalS / (SMOOTHING_S_PER_ACCURACY_M * fix.accuracyM))
+  const limitedStepM = Math.min(offsetM * gain, getMedian(speedsMps) * intervalS)
+  const stepM = Math.max(limitedStepM, offsetM - MAX_FIX_ACCURACY_M)
+  const position = interpolatePosition(filter.position, fix, offsetM > 0 ? stepM / offsetM : 0)
   return {
-    path:
-      stepM < MIN_STEP_M
-        ? path
-        : {
-            ...position,
-            t: fix.t,
-            distanceM: path.distanceM + stepM,
-            isSegmentStart: false,
-            previous: path,
-          },
-    filter: { firstNode: filter.firstNode, lastAcceptedFix: fix, position, outliers: [] },
+    path: appendNode(path, { ...position, t: fix.t }, getMinStepM(fix, MIN_STEP_M)),
+    filter: {
+      firstNode: filter.firstNode,
+      lastAcceptedFix: fix,
+      position,
+      speedsMps,
+      outliers: [],
+    },
     lastUsableFixMs: fix.t,
   }
 }
@@ -91,8 +128,11 @@ export function addFix(track: Track, fix: LocationFix): Track {
     : addOutlier(path, filter, fix)
 }
 
+/** Completes the path to the last accepted fix. The next fix starts a new segment. */
 export function endSegment(track: Track): Track {
-  return { ...track, filter: null }
+  if (!track.path || !track.filter) return track
+  const fix = track.filter.lastAcceptedFix
+  return { ...track, path: appendNode(track.path, fix, getMinStepM(fix, 0)), filter: null }
 }
 
 export function measureWalk(fixes: readonly LocationFix[]): { distanceM: number } {

@@ -37,7 +37,14 @@ export const LiveWalkMap = memo(function LiveWalkMap({
   const hazards = useWalkHazards(position)
   const { lat, lng } = position
   const { segments } = walk.drawnRoute
-  const polylines = useMemo(() => createRoutePolylines(segments, primary), [segments, primary])
+  const lastFix = walk.session.track.filter?.lastAcceptedFix
+  const polylines = useMemo(() => {
+    // The smoothed path trails the walker, so the line is drawn on to the newest fix.
+    const route = segments.map((points, index) =>
+      lastFix && index === segments.length - 1 ? [...points, lastFix] : points
+    )
+    return createRoutePolylines(route, primary)
+  }, [segments, lastFix, primary])
 
   useEffect(() => {
     if (isFollowing) mapRef.current?.setCenter({ lat, lng })

@@ -13,6 +13,7 @@ import {
   getWalkRecorder,
   MAX_RESTART_GAP_MS,
   replaceSession,
+  startTracking,
   stopTracking,
   storeEvents,
   type ActiveWalk,
@@ -42,9 +43,8 @@ function applyBatch(walk: ActiveWalk, fixes: readonly LocationFix[]): BatchResul
     session = nextSession
   }
   const position = validFixes.at(-1) ?? walk.position
-  const isInterrupted = walk.isInterrupted && events.length === 0
   return {
-    walk: replaceSession({ ...walk, latestFix, position, isInterrupted }, session),
+    walk: replaceSession({ ...walk, latestFix, position }, session),
     events,
     validFixes,
   }
@@ -56,6 +56,20 @@ function isRecordable({ session, isInterrupted }: ActiveWalk, fixes: LocationFix
   const firstNewFix = fixes.find(fix => fix.t > session.lastEventMs)
   const gapMs = firstNewFix ? firstNewFix.t - session.lastEventMs : 0
   return session.status === 'recording' && gapMs <= MAX_RESTART_GAP_MS
+}
+
+/** New fixes from a task that outlived the process continue the walk without the owner. */
+async function continueWalk(context: ServiceContext, walk: ActiveWalk): Promise<ActiveWalk> {
+  const { location, lifecycle } = context.platform
+  try {
+    if (!(await location.isTracking())) return walk
+    // A task that Android restores can lack the foreground service that keeps it running.
+    if (lifecycle.isForeground()) await startTracking(context)
+    return { ...walk, isInterrupted: false }
+  } catch (error) {
+    recordError(context.platform, error)
+    return walk
+  }
 }
 
 export function handleLocationFixes(context: ServiceContext, batch: LocationFix[]): Promise<void> {
@@ -81,6 +95,6 @@ export function handleLocationFixes(context: ServiceContext, batch: LocationFix[
           })
     await announceMilestone(context, previous.session, walk.session)
     for (const fix of validFixes) await handleWalkPosition(context, { walkId: walk.id, fix })
-    return storedWalk
+    return walk.isInterrupted && events.length > 0 ? continueWalk(context, storedWalk) : storedWalk
   })
 }

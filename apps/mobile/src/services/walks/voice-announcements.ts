@@ -18,7 +18,7 @@ const getAnnouncerState = memoizeByContext(() => ({ lastAnnouncementMs: -Infinit
 
 // Units are spelled out, because speech engines read abbreviations inconsistently.
 function formatSpokenDistance(i18n: I18n, distanceM: number): string {
-  const roundedM = Math.round(distanceM / 10) * 10
+  const roundedM = Math.floor(distanceM / 10) * 10
   if (roundedM < 1000) return i18n.t('walks.voice.metres', { count: roundedM })
   const count = roundedM / 1000
   return i18n.t('walks.voice.kilometres', {

@@ -12,16 +12,10 @@ import {
   createActiveWalk,
   getWalkRecorder,
   replaceSession,
+  startTracking,
   stopTracking,
   storeEvents,
 } from './walk-recorder'
-
-function startTracking({ platform, i18n }: ServiceContext): Promise<void> {
-  return platform.location.startTracking({
-    title: i18n.t('walks.trackingNotice.title'),
-    body: i18n.t('walks.trackingNotice.body'),
-  })
-}
 
 /** Does nothing while another walk is active. */
 export function startWalk(context: ServiceContext, petId: string): Promise<void> {

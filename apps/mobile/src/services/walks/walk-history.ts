@@ -43,14 +43,15 @@ export function loadWalkHistory(
   { petId, today, timeZone, minWalkCount }: WalkHistoryInput
 ): Promise<WalkHistory> {
   const firstChartDate = addDays(today, 1 - CHART_DAY_COUNT)
-  const getDayStartMs = (date: CalendarDate): number => toTimestampMs(`${date}T00:00`, timeZone)
+  const getWeekStartMs = (date: CalendarDate): number =>
+    toTimestampMs(`${getWeekStart(date)}T00:00`, timeZone)
 
   return database.read(async db => {
     const boundaryWalk = await selectWalkAtOffset(db, petId, minWalkCount)
     const sinceMs = boundaryWalk
       ? Math.min(
-          getDayStartMs(getWeekStart(toCalendarDate(boundaryWalk.startedAt, timeZone))),
-          getDayStartMs(firstChartDate)
+          getWeekStartMs(toCalendarDate(boundaryWalk.startedAt, timeZone)),
+          getWeekStartMs(firstChartDate)
         )
       : 0
     const days = Array.from({ length: CHART_DAY_COUNT }, (_, index): WalkGroup => ({

@@ -60,13 +60,7 @@ export function createActiveWalk({ id, petId, startedAt }: ActiveWalkRow): Activ
 }
 
 export function replaceSession(walk: ActiveWalk, session: WalkSession): ActiveWalk {
-  const { path, filter } = session.track
-  return {
-    ...walk,
-    session,
-    drawnRoute: updateDrawnRoute(walk.drawnRoute, path),
-    position: filter && filter !== walk.session.track.filter ? filter.position : walk.position,
-  }
+  return { ...walk, session, drawnRoute: updateDrawnRoute(walk.drawnRoute, session.track.path) }
 }
 
 /** Appends the walk's unsaved events and `events` to its log. */
@@ -81,6 +75,13 @@ export async function storeEvents(
   return { ...walk, unsavedEvents: [] }
 }
 
+export function startTracking({ platform, i18n }: ServiceContext): Promise<void> {
+  return platform.location.startTracking({
+    title: i18n.t('walks.trackingNotice.title'),
+    body: i18n.t('walks.trackingNotice.body'),
+  })
+}
+
 /** Never rejects: the next batch of an orphaned task stops it again. */
 export function stopTracking({ platform }: ServiceContext): Promise<void> {
   return platform.location.stopTracking().catch((error: unknown) => recordError(platform, error))
@@ -93,7 +94,11 @@ async function recoverWalk(context: ServiceContext): Promise<ActiveWalk | null> 
     if (!row) return null
     const emptyWalk = createActiveWalk(row)
     const session = (await selectWalkEvents(db, row.id)).reduce(applyWalkEvent, emptyWalk.session)
-    return { ...replaceSession(emptyWalk, session), isInterrupted: session.status !== 'ended' }
+    return {
+      ...replaceSession(emptyWalk, session),
+      position: session.track.filter?.lastAcceptedFix ?? null,
+      isInterrupted: session.status !== 'ended',
+    }
   })
   const canContinue =
     walk?.session.status === 'recording' &&
