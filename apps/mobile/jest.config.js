@@ -13,7 +13,11 @@ const TRANSFORMED_PACKAGES = [
 ]
 
 function createProject(platform) {
-  const caller = { name: 'metro', bundler: 'jest', platform }
+  const babelOptions = {
+    caller: { name: 'metro', bundler: 'jest', platform },
+    // The preset leaves import() to Metro.
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+  }
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -21,7 +25,7 @@ function createProject(platform) {
     testEnvironment: './test/environment.js',
     resolver: './test/resolver.js',
     transform: {
-      '\\.mjs$': ['babel-jest', { caller }],
+      '\\.(mjs|[jt]sx?)$': ['babel-jest', babelOptions],
       '\\.ttf$': './test/asset-path-transformer.js',
     },
     transformIgnorePatterns: [

@@ -94,7 +94,7 @@ function parseNumber(point: RoutePoint, field: Field, limit = Infinity): number 
 
 function parseTimestampMs({ label, time = '' }: RoutePoint): number {
   // `3.000` is refused: it can be 3 or, with a thousands separator, 3000.
-  if (/^\+?\d+([.,]00?)?$/.test(time)) return parseInt(time, 10)
+  if (/^[+-]?\d+([.,]00?)?$/.test(time)) return parseInt(time, 10)
   const timestampMs = ISO_TIME.test(time) ? Date.parse(time) : NaN
   if (!Number.isNaN(timestampMs)) return timestampMs
   throw new Error(

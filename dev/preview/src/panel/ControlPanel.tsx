@@ -9,7 +9,7 @@ import { OutputSections } from './OutputSections'
 import { PositionSection } from './PositionSection'
 import { ReplaySection } from './ReplaySection'
 
-const TAB_NAMES = ['Controls', 'Notifications', 'Mail and push', 'Output'] as const
+const TAB_NAMES = ['Controls', 'Notifications', 'Inbox', 'Output'] as const
 
 interface ControlPanelProps {
   preview: Preview
@@ -58,7 +58,7 @@ export function ControlPanel({ preview, onClose }: ControlPanelProps): ReactNode
           {activeTab === 'Notifications' && (
             <NotificationSections device={device} onOpen={onClose} />
           )}
-          {activeTab === 'Mail and push' && <BackendSections device={device} onOpen={onClose} />}
+          {activeTab === 'Inbox' && <BackendSections device={device} onOpen={onClose} />}
           {activeTab === 'Output' && <OutputSections device={device} />}
         </div>
       </div>
