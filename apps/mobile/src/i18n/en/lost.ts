@@ -1,1 +1,32 @@
-export const lost = {} as const
+export const lost = {
+  title: 'Lost alert',
+  summary: 'Alerts people within 5 km',
+  pinLabel: 'Lost pet: {{name}}',
+  missing: 'Missing',
+  reported: 'reported {{age}}',
+  until: 'On the map until {{date}}',
+  lastSeen: 'Last seen here',
+  call: 'Call {{phoneNumber}}',
+  noPhone: 'The owner didn’t share a number. If you find this pet, look for a tag on the collar.',
+  found: 'Found! Thank you to everyone who kept an eye out.',
+  expired: 'This alert ended after 14 days.',
+  renew: 'Still missing? Post a new alert',
+  form: {
+    title: 'Report a lost pet',
+    intro: 'People within 5 km get a notification and see a red pin for 14 days.',
+    pet: 'Who is missing?',
+    openActive: 'There’s already an alert for this pet. Open it.',
+    showPhone: 'Show my phone number',
+    phoneShown: 'Anyone who sees the alert can call you.',
+    phoneHidden: 'Without your number, a finder can reach you only through the collar tag.',
+    notePlaceholder: 'Colour, collar, when and which way they went',
+    publish: 'Publish alert',
+    published: 'Your alert is published.',
+  },
+  resolve: {
+    action: 'Mark as found',
+    question: 'Is {{name}} back with you?',
+    message: 'The alert will disappear from everyone’s map.',
+    confirm: 'Yes, found',
+  },
+} as const

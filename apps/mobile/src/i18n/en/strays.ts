@@ -1,1 +1,57 @@
-export const strays = {} as const
+export const strays = {
+  title: 'Street animal',
+  edit: 'Edit record',
+  updated: 'updated {{age}}',
+  noEarTag: 'Not recorded',
+  approximate: 'This spot is approximate. Only caregivers see the exact one.',
+  signInMessage: 'To protect the animals, only signed-in users see these records.',
+  deleteMessage: 'The record, its photos and its vaccines will be deleted for everyone.',
+  unnamed: { cat: 'Street cat', dog: 'Street dog', other: 'Street animal' },
+  neutered: { yes: 'Yes', no: 'No', unknown: 'Not known' },
+  fields: {
+    species: 'Species',
+    name: 'Name',
+    earTag: 'Ear tag',
+    neutered: 'Neutered',
+    note: 'Note',
+    position: 'Usual spot',
+  },
+  caregivers: {
+    title: 'Caregivers',
+    none: 'Nobody yet',
+    onlyYou: 'Only you',
+    count_one: '{{count}} person',
+    count_other: '{{count}} people',
+    youAndOthers_one: 'You and {{count}} other',
+    youAndOthers_other: 'You and {{count}} others',
+    claim: 'Become a caregiver',
+    leave: 'Stop being a caregiver',
+    left: 'You’re no longer a caregiver.',
+  },
+  vaccines: {
+    title: 'Vaccines',
+    none: 'No vaccines are recorded.',
+    add: 'Add a vaccine',
+    name: 'Vaccine {{number}}',
+    placeholder: 'For example, rabies',
+    date: 'Given on',
+    remove: 'Remove vaccine {{number}}',
+  },
+  form: {
+    newTitle: 'Add a street animal',
+    save: 'Save record',
+    photos: 'Photos (up to {{max}})',
+    tooManyPhotos: 'Keep at most {{max}} photos.',
+    earTag: 'Ear tag (optional)',
+    privacy: 'Only signed-in users see this record, and only its caregivers see the exact spot.',
+  },
+  conflict: {
+    merged:
+      'Someone else just edited this record. The form now has their changes and yours. Check it and save again.',
+    overlapping:
+      'Someone else just changed the same details. Your draft is kept. Check the note at the top and save again.',
+    overwriteTitle: 'Saving will replace what they entered',
+    moved: 'moved',
+    cleared: 'left empty',
+  },
+} as const

@@ -2,6 +2,7 @@ import Archive from 'lucide-react-native/icons/archive'
 import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { PetSafetyRows } from '../../components/community/PetSafetyRows'
 import { PetFacts } from '../../components/pets/PetFacts'
 import { PetGuard } from '../../components/pets/PetGuard'
 import { PetRecordActions } from '../../components/pets/PetRecordActions'
@@ -33,6 +34,7 @@ export function PetProfileScreen({
             <Banner tone="neutral" icon={Archive} message={t('pets.profile.archivedBanner')} />
           )}
           <PetFacts pet={pet} />
+          <PetSafetyRows pet={pet} />
           <PetRecordActions pet={pet} />
         </Screen>
       )}
