@@ -12,7 +12,7 @@ export type QueryExecutor = Database | Transaction
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const
 const CONNECTION_TIMEOUT_MS = 5000
 const QUERY_TIMEOUT_MS = 30_000
-const MIGRATION_LOCK_ID = 7_284_965
+const SCHEMA_LOCK_ID = 7_284_965
 const INSERT_BATCH_SIZE = 500
 
 // Network errors, and the SQLSTATEs for lost connections, exhausted resources, shutdown, deadlock
@@ -48,16 +48,17 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
   return pool.on('error', () => undefined)
 }
 
-async function migrateDatabase(databaseUrl: string): Promise<void> {
-  const client = new pg.Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  })
+/** Serializes the DDL of instances that start together. The lock ends with its connection. */
+export async function runWithSchemaLock(
+  { $client: pool }: Database,
+  operation: (client: pg.Client) => Promise<void>
+): Promise<void> {
+  const { connectionString, connectionTimeoutMillis } = pool.options
+  const client = new pg.Client({ connectionString, connectionTimeoutMillis })
   await client.connect()
   try {
-    // Instances that start together apply each migration once. The lock ends with the session.
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID])
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY })
+    await client.query('select pg_advisory_lock($1)', [SCHEMA_LOCK_ID])
+    await operation(client)
   } finally {
     await client.end()
   }
@@ -69,8 +70,11 @@ export async function openDatabase(
   poolSize: number,
   logger: Logger
 ): Promise<Database> {
-  await migrateDatabase(databaseUrl)
-  return drizzle(createPool(databaseUrl, poolSize, logger), DRIZZLE_OPTIONS)
+  const database = drizzle(createPool(databaseUrl, poolSize, logger), DRIZZLE_OPTIONS)
+  await runWithSchemaLock(database, client =>
+    migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY })
+  )
+  return database
 }
 
 /** Unlike Drizzle's own, this transaction exposes its client to the job queue and rate limiter. */

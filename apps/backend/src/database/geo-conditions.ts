@@ -2,7 +2,6 @@ import {
   EARTH_RADIUS_M,
   getCircleBoundingBox,
   getGeohashCover,
-  RADIANS_PER_DEGREE,
   type Coordinates,
 } from '@patiyol/shared'
 import { sql, type Column, type SQL } from 'drizzle-orm'
@@ -37,10 +36,11 @@ export function isWithinDistance(
   center: Coordinates,
   radiusM: number
 ): SQL {
-  const maxHaversine = Math.sin(radiusM / EARTH_RADIUS_M / 2) ** 2
-  return sql`sin(radians(${table.lat} - ${center.lat}) / 2) ^ 2
-    + ${Math.cos(center.lat * RADIANS_PER_DEGREE)} * cos(radians(${table.lat}))
-    * sin(radians(${table.lng} - ${center.lng}) / 2) ^ 2 <= ${maxHaversine}`
+  const maxVersine = 1 - Math.cos(radiusM / EARTH_RADIUS_M)
+  // Written with 1 - cos(x), because PostgreSQL raises an error when sin(x)² underflows.
+  return sql`1 - cosd(${table.lat} - ${center.lat})
+    + cosd(${center.lat}) * cosd(${table.lat}) * (1 - cosd(${table.lng} - ${center.lng}))
+    <= ${maxVersine}`
 }
 
 export function isWithinRadius(table: PositionColumns, center: Coordinates, radiusM: number): SQL {

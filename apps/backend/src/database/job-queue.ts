@@ -2,7 +2,13 @@ import type { ItemEvent, ItemEventName } from '@patiyol/shared'
 import PgBoss from 'pg-boss'
 import type { Logger } from 'pino'
 import type { PushPayload } from '../adapters/push-sender'
-import { runInTransaction, type Database, type QueryExecutor, type Transaction } from './connection'
+import {
+  runInTransaction,
+  runWithSchemaLock,
+  type Database,
+  type QueryExecutor,
+  type Transaction,
+} from './connection'
 
 export interface JobPayloads {
   'fan-out': { kind: 'hazard' | 'lost'; id: string }
@@ -48,8 +54,10 @@ export async function startJobQueue(
     deleteAfterMinutes: 10,
   })
   boss.on('error', error => logger.warn({ error }, 'job queue maintenance failed'))
-  await boss.start()
-  for (const name of Object.keys(BATCH_SIZES)) await boss.createQueue(name)
+  await runWithSchemaLock(database, async () => {
+    await boss.start()
+    for (const name of Object.keys(BATCH_SIZES)) await boss.createQueue(name)
+  })
   const retryOptions = {
     retryLimit: MAX_RETRY_COUNT,
     retryDelay: retryDelayS,

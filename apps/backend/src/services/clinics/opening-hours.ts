@@ -29,12 +29,6 @@ function parseOpeningHours(text: string, countryCode: string): OpeningHours | nu
   }
 }
 
-function getParsedHours(text: string, countryCode: string): OpeningHours | null {
-  const key = `${countryCode}:${text}`
-  if (!parsedHoursCache.has(key)) parsedHoursCache.set(key, parseOpeningHours(text, countryCode))
-  return parsedHoursCache.get(key) ?? null
-}
-
 function addLocalDays(date: Date, dayCount: number): Date {
   const result = new Date(date)
   result.setDate(result.getDate() + dayCount)
@@ -55,13 +49,20 @@ function evaluateHours(hours: OpeningHours, localDate: Date): OpeningState {
 }
 
 export function getOpeningState(schedule: ClinicSchedule, nowMs: number): OpeningState {
-  const hours = schedule.openingHours && getParsedHours(schedule.openingHours, schedule.countryCode)
+  const { openingHours, countryCode, timeZone } = schedule
+  if (!openingHours) return UNKNOWN_STATE
+  const key = `${countryCode}:${openingHours}`
+  if (!parsedHoursCache.has(key))
+    parsedHoursCache.set(key, parseOpeningHours(openingHours, countryCode))
+  const hours = parsedHoursCache.get(key)
   if (!hours) return UNKNOWN_STATE
   try {
     // The parser reads a Date's local fields, so they are set to the clinic's wall-clock time.
-    return evaluateHours(hours, new Date(toWallClockTime(nowMs, schedule.timeZone)))
+    return evaluateHours(hours, new Date(toWallClockTime(nowMs, timeZone)))
   } catch {
-    // Some values parse and then fail, such as school holidays of a year without data.
+    // A holiday rule parses, then fails for a country without holiday data, such as Türkiye. The
+    // library prints each failure, so the value is not evaluated again.
+    parsedHoursCache.set(key, null)
     return UNKNOWN_STATE
   }
 }
