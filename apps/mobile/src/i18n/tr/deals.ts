@@ -1,4 +1,120 @@
 import type { deals as source } from '../en/deals'
 import type { Translation } from '../translation'
 
-export const deals: Translation<typeof source> = {}
+export const deals: Translation<typeof source> = {
+  browse: 'Fırsatlara göz at',
+  minSpendSummary: '{{amount}} ve üzeri alışverişte',
+  categories: { all: 'Tümü', food: 'Mama', grooming: 'Bakım', clinic: 'Klinik' },
+  channels: { online: 'Online', inStore: 'Mağazada' },
+  channelSuffixes: { online: 'online', inStore: 'mağazada' },
+  sections: {
+    all: 'Güncel fırsatlar',
+    onePet: '{{name}} için',
+    twoPets: '{{first}} ve {{second}} için',
+    ownPets_one: 'Dostun için',
+    ownPets_other: 'Dostların için',
+    otherPets: 'Diğer hayvanlar için',
+  },
+  search: { open: 'Fırsat ara', close: 'Aramayı kapat', placeholder: 'Mağaza, ürün ya da kod' },
+  city: {
+    title: 'Şehir',
+    all: 'Tüm şehirler',
+    selected: 'Şehir: {{city}}',
+    hint: 'Her yerde geçerli fırsatlar hep görünür. Seçimin bu telefonda kalır.',
+  },
+  empty: {
+    title: 'Şu an fırsat yok',
+    message: 'Mama, bakım ve klinik için yeni indirim kodları burada görünecek.',
+    action: 'Yenile',
+  },
+  noMatches: {
+    title: 'Uygun fırsat bulunamadı',
+    message: 'Başka bir kelime, kategori ya da şehir dene.',
+    action: 'Tüm fırsatları göster',
+  },
+  notFound: {
+    title: 'Bu fırsat artık geçerli değil',
+    message: 'Süresi dolmuş ya da yayından kaldırılmış.',
+  },
+  status: {
+    until: 'Son gün {{date}}',
+    endsToday: 'Bugün son gün',
+    endsTomorrow: 'Yarın son gün',
+    endsInDays: '{{count}} gün kaldı',
+    used: 'Kullanıldı',
+    upcoming: 'İlk gün {{date}}',
+    ended: 'Süresi doldu · {{date}}',
+    withdrawn: 'Yayından kaldırıldı',
+  },
+  unavailable: {
+    upcoming: { title: 'Bu fırsat henüz başlamadı', message: 'İlk gün: {{date}}' },
+    ended: { title: 'Bu fırsatın süresi doldu', message: 'Son gün: {{date}}' },
+    withdrawn: {
+      title: 'Bu fırsat yayından kaldırıldı',
+      message: 'Kod artık geçerli değil. Yeniden yayınlanırsa burada görürsün.',
+    },
+  },
+  detail: {
+    title: 'Fırsat',
+    privacy: 'Reklam yok, takip yok. Dostlarına uygun fırsatlar bu telefonda seçilir.',
+  },
+  terms: {
+    title: 'Koşullar',
+    minSpend: 'Alt limit',
+    firstDay: 'İlk gün',
+    lastDay: 'Son gün',
+    turkishTime: '{{date}}, Türkiye saatiyle',
+    where: 'Nerede',
+    species: 'Kimler için',
+  },
+  code: {
+    title: 'İndirim kodu',
+    copy: 'Kodu kopyala',
+    copyLabel: 'Kodu kopyala: {{code}}',
+    copied: 'Kod kopyalandı: {{code}}',
+    copyAndOpen: 'Kopyala ve mağazaya git',
+    showAtTill: 'Kasada göster',
+    openWebsite: '{{host}} sitesine git',
+    qrLabel: 'Karekod: {{code}}',
+  },
+  saved: {
+    title: 'Kaydettiklerim',
+    addLabel: 'Kaydet: {{title}}',
+    removeLabel: 'Kaydettiklerimden çıkar: {{title}}',
+    added: 'Fırsat kaydedildi',
+    remind: 'Hatırlat',
+    reminderSet: 'Bitmeden 2 gün önce hatırlatacağız',
+    removed: 'Kaydettiklerinden çıkarıldı',
+    emptyTitle: 'Henüz fırsat kaydetmedin',
+    emptyMessage:
+      'Beğendiğin fırsatın yer imine dokun, burada dursun. Kaydettiklerin internetsiz de açılır.',
+    groups: {
+      available: 'Kullanıma hazır',
+      used: 'Kullandıkların',
+      unavailable: 'Geçerli olmayanlar',
+    },
+  },
+  options: {
+    used: 'Bu fırsatı kullandım',
+    remind: 'Bitmeden 2 gün önce hatırlat',
+    notificationsOff: 'Bildirimler kapalı',
+    allowNotifications: 'Hatırlatabilmemiz için bildirimlere izin ver.',
+  },
+  feedback: {
+    title: 'Kod çalıştı mı?',
+    hint: 'Bir kez yanıtlayabilirsin. Başkaları yalnızca toplam sonucu görür.',
+    guestHint: 'Herkes yalnızca bir kez yanıtlasın diye giriş yapmanı isteyeceğiz.',
+    offlineHint: 'İnternete bağlanınca yanıtlayabilirsin.',
+    yes: 'Evet',
+    no: 'Hayır',
+    answeredYes: 'Kodun çalıştığını bildirdin',
+    answeredNo: 'Kodun çalışmadığını bildirdin',
+    thanks: 'Teşekkürler, yanıtın diğer hayvanseverlere yardımcı olacak.',
+    lastWorked: 'En son {{age}} çalıştı',
+    successRate: '{{answerCount}} yanıtta %{{percent}} başarı',
+  },
+  notification: {
+    title: 'Kaydettiğin fırsatın bitmesine 2 gün kaldı',
+    body: '{{partner}} · {{title}}\nSon gün: {{date}}',
+  },
+}

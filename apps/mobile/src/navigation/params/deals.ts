@@ -1,1 +1,5 @@
-export type DealsParams = object
+export interface DealsParams {
+  SavedDeals: undefined
+  DealDetail: { dealId: string }
+  DealCode: { dealId: string }
+}

@@ -1,0 +1,84 @@
+import type { DealFeedback } from '@patiyol/shared'
+import { createStore } from 'zustand/vanilla'
+import { fetchDealsIfChanged, sendDealFeedback } from '../../api/deals'
+import {
+  replaceDealCatalog,
+  selectDealCatalog,
+  updateDealCatalogTime,
+} from '../../database/repositories/deals'
+import type { DealCatalog } from '../../database/schema/deals'
+import { createSerialQueue } from '../../database/serial-queue'
+import { getApiClient } from '../account/session'
+import { memoizeByContext, type ServiceContext } from '../context'
+import { recordError } from '../crash-reports'
+import { reconcileSavedDeals } from './saved-deals'
+
+interface DealCatalogState {
+  /** Undefined until SQLite has been read; null when no list was ever downloaded. */
+  catalog: DealCatalog | null | undefined
+}
+
+/** Not a local query, which would parse the whole catalog again after each unrelated write. */
+export const getDealCatalogStore = memoizeByContext(() =>
+  createStore<DealCatalogState>(() => ({ catalog: undefined }))
+)
+
+const getRefreshQueue = memoizeByContext(createSerialQueue)
+
+/** Reads the cached catalog once. An unreadable one counts as absent, so a refresh replaces it. */
+export const loadDealCatalog = memoizeByContext(async context => {
+  const catalog = await context.database.read(selectDealCatalog).catch((error: unknown) => {
+    recordError(context.platform, error)
+    return null
+  })
+  getDealCatalogStore(context).setState({ catalog })
+})
+
+async function revalidateCatalog(context: ServiceContext): Promise<DealCatalog> {
+  const { database, platform } = context
+  const store = getDealCatalogStore(context)
+  const cachedCatalog = store.getState().catalog
+  const appVersion = platform.appInfo.version
+  // The schema of another version may have stripped fields that this one reads.
+  const etag = cachedCatalog?.appVersion === appVersion ? cachedCatalog.etag : null
+  const response = await fetchDealsIfChanged(getApiClient(context), etag)
+  const catalog = {
+    appVersion,
+    fetchedAtMs: platform.clock.getTimestampMs(),
+    etag: response ? response.etag : etag,
+    deals: response?.data.items ?? cachedCatalog?.deals ?? [],
+  }
+
+  // The list shows at once. Its ETag waits for the commit, or a 304 would hide a failed write.
+  store.setState({ catalog: { ...catalog, etag: null } })
+  await database.write(
+    db =>
+      response ? replaceDealCatalog(db, catalog) : updateDealCatalogTime(db, catalog.fetchedAtMs),
+    { isSilent: true }
+  )
+  store.setState({ catalog })
+  return catalog
+}
+
+/** Downloads the list if it has changed, and updates the saved deals from it. Calls are serialized. */
+export function refreshDealCatalog(context: ServiceContext): Promise<void> {
+  return getRefreshQueue(context)(async () => {
+    await loadDealCatalog(context)
+    const { deals } = await revalidateCatalog(context)
+    await reconcileSavedDeals(context, deals)
+  })
+}
+
+/** Shows the deal's new figures ahead of the next refresh. */
+export async function submitDealFeedback(
+  context: ServiceContext,
+  feedback: DealFeedback
+): Promise<void> {
+  const updatedDeal = await sendDealFeedback(getApiClient(context), feedback)
+  getDealCatalogStore(context).setState(({ catalog }) => ({
+    catalog: catalog && {
+      ...catalog,
+      deals: catalog.deals.map(deal => (deal.id === updatedDeal.id ? updatedDeal : deal)),
+    },
+  }))
+}
