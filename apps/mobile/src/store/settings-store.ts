@@ -16,6 +16,7 @@ export const settingsSchema = z.object({
   voiceEveryM: z.number().positive().catch(500),
   voiceEveryMin: z.number().positive().catch(5),
   isCrashReportingEnabled: z.boolean().catch(true),
+  dealCity: z.string().nullable().catch(null),
   userId: z.string().nullable().catch(null),
   nearbyAlerts: z.enum(['undetermined', 'allowed', 'declined']).catch('undetermined'),
 })

@@ -2,7 +2,9 @@ import { selectPet, updatePet, upsertPet } from '../../database/repositories/pet
 import { upsertSettings } from '../../database/repositories/settings'
 import type { NewPet, Pet } from '../../database/schema/pets'
 import type { FileLocation } from '../../platform/files'
+import { readClock } from '../../store/clock-store'
 import type { ServiceContext } from '../context'
+import { syncReminderSuspension } from '../reminders/save-reminder'
 import { removePhoto, storePhoto } from './pet-photos'
 
 export interface PetInput extends Omit<
@@ -48,7 +50,9 @@ export function setPetArchived(
   { database, platform }: ServiceContext,
   { petId, isArchived }: { petId: string; isArchived: boolean }
 ): Promise<void> {
-  return database.write(db =>
-    updatePet(db, petId, { archivedAt: isArchived ? platform.clock.getTimestampMs() : null })
-  )
+  const clock = readClock(platform.clock)
+  return database.write(async db => {
+    await updatePet(db, petId, { archivedAt: isArchived ? clock.nowMs : null })
+    await syncReminderSuspension(db, petId, clock)
+  })
 }
