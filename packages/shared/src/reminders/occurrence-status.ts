@@ -39,6 +39,13 @@ function isStillDue(
   )
 }
 
+/** A later dose was given after its time. Westward travel must not open it again. */
+function isSuperseded({ scheduledAt }: Occurrence, entries: LogEntry[]): boolean {
+  return entries.some(
+    entry => entry.status === 'given' && entry.scheduledAt > scheduledAt && entry.actualAt > scheduledAt
+  )
+}
+
 /** Null for a waived occurrence. */
 function getStatus(
   occurrence: TimelineOccurrence,
@@ -49,8 +56,10 @@ function getStatus(
   if (occurrence.entry) return occurrence.entry.status
   const waiver = history.versions.find(version => version.waivedAt === occurrence.scheduledAt)
   if (waiver && !waiver.isSuspended) return null
-  if (occurrence.timestampMs > nowMs) return 'upcoming'
-  if (isStillDue(occurrence, nextTimestampMs, history, nowMs)) return 'due'
+  if (!isSuperseded(occurrence, history.entries)) {
+    if (occurrence.timestampMs > nowMs) return 'upcoming'
+    if (isStillDue(occurrence, nextTimestampMs, history, nowMs)) return 'due'
+  }
   return waiver ? null : 'missed'
 }
 

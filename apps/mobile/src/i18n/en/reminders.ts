@@ -4,7 +4,7 @@ export const reminders = {
   types: { med: 'Medicine', checkup: 'Checkup', nail: 'Nails', other: 'Other' },
   defaultTitles: { checkup: 'Vet checkup', nail: 'Nail trim' },
   rule: {
-    none: 'Once',
+    none: 'Once, on {{date}}',
     daily: 'Every day',
     weekly: 'Every {{weekdays}}',
     monthly_one: 'Every month on day {{day}}',
@@ -12,7 +12,7 @@ export const reminders = {
     yearly: 'Every year on {{date}}',
     everyNDays_one: 'Every day',
     everyNDays_other: 'Every {{count}} days',
-    rolling: '{{duration}} after it was last done',
+    rolling: '{{duration}} after the last time,',
     withTimes: '{{repeat}} at {{times}}',
     untilDate: '{{schedule}}, until {{date}}',
     withCount_one: '{{schedule}}, {{count}} time in all',

@@ -7,7 +7,7 @@ export const reminders: Translation<typeof source> = {
   types: { med: 'İlaç', checkup: 'Kontrol', nail: 'Tırnak', other: 'Diğer' },
   defaultTitles: { checkup: 'Veteriner kontrolü', nail: 'Tırnak kesimi' },
   rule: {
-    none: 'Bir kez',
+    none: 'Bir kez: {{date}}',
     daily: 'Her gün',
     weekly: 'Her {{weekdays}}',
     monthly_one: 'Her ayın {{day}}. günü',

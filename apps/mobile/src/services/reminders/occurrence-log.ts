@@ -1,8 +1,8 @@
 import {
   findLastGivenEntry,
+  findOpenOccurrence,
   isTooCloseToDose,
   isTooEarly,
-  iterateOpenOccurrences,
   MINUTE_MS,
   roundQuantity,
   toTimestampMs,
@@ -102,7 +102,7 @@ export async function findConflictingDose(
 
 /**
  * Returns when the occurrence rings again. A pending snooze is not extended. Returns null when the
- * occurrence is logged or missed, or when the next one would ring first.
+ * occurrence is logged, or would be missed by then.
  */
 export function snoozeOccurrence(
   { database, platform }: ServiceContext,
@@ -111,12 +111,11 @@ export function snoozeOccurrence(
   const clock = readClock(platform.clock)
   return database.write(async db => {
     const reminder = await requireReminder(db, reminderId, clock.today)
-    const [current, next] = iterateOpenOccurrences(reminder, clock)
-    if (current?.scheduledAt !== scheduledAt) return null
     const { snooze } = reminder
-    if (snooze?.scheduledAt === scheduledAt && snooze.untilMs > clock.nowMs) return snooze.untilMs
-    const untilMs = clock.nowMs + SNOOZE_MINUTES * MINUTE_MS
-    if (next && next.timestampMs <= untilMs) return null
+    const isPending = snooze?.scheduledAt === scheduledAt && snooze.untilMs > clock.nowMs
+    const untilMs = isPending ? snooze.untilMs : clock.nowMs + SNOOZE_MINUTES * MINUTE_MS
+    const openOccurrence = findOpenOccurrence(reminder, { ...clock, nowMs: untilMs })
+    if (openOccurrence?.scheduledAt !== scheduledAt) return null
     await updateReminder(db, reminderId, { snooze: { scheduledAt, untilMs } })
     return untilMs
   })

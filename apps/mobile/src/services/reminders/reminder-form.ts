@@ -9,6 +9,7 @@ import type { ReminderInput } from './save-reminder'
 import { evaluateSchedule, scheduleFieldsSchema, toRule, toScheduleValues } from './schedule-form'
 
 export const ALERT_DAY_COUNTS = [3, 7, 14] as const
+const MAX_AMOUNT_LENGTH = 30
 const MAX_QUANTITY = 9999
 const MIN_POSITIVE_QUANTITY = 0.001
 const DEFAULT_TIME = '09:00'
@@ -22,7 +23,7 @@ const DEFAULT_REPEATS: Record<ReminderType, Pick<ReminderRule, 'repeat' | 'every
 const fieldsSchema = scheduleFieldsSchema.extend({
   type: z.enum(REMINDER_TYPES),
   title: z.string().trim().min(1).max(60),
-  amount: z.string().trim().max(30),
+  amount: z.string().trim(),
   instructions: z.string().trim().max(300),
   hasSupply: z.boolean(),
   supplyQuantity: z.string(),
@@ -51,7 +52,11 @@ export function createReminderFormSchema(
 
     const { issue } = evaluateSchedule(values, reminder, readClock(clock), t)
     if (issue) addIssue(issue.field, issue.message)
-    if (values.type !== 'med' || !values.hasSupply) return
+    if (values.type !== 'med') return
+    if (values.amount.length > MAX_AMOUNT_LENGTH) {
+      addIssue('amount', t('common.validation.maxLength', { max: MAX_AMOUNT_LENGTH }))
+    }
+    if (!values.hasSupply) return
     addIssue('quantityPerDose', validatePositiveQuantity(values.quantityPerDose, t))
     if (!(parseDecimal(values.supplyQuantity) <= MAX_QUANTITY)) {
       addIssue('supplyQuantity', t('reminders.form.errors.quantity', { max: MAX_QUANTITY }))

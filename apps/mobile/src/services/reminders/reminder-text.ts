@@ -34,9 +34,11 @@ function formatList(items: string[], t: TFunction): string {
 }
 
 function describeRepeat(rule: ReminderRule, t: TFunction, formatter: Formatter): string {
-  const { repeat, startAt } = rule
+  const { repeat } = rule
+  const startDate = getDatePart(rule.startAt)
   const count = getRuleInterval(rule)
-  if (repeat === 'none' || repeat === 'daily') return t(`reminders.rule.${repeat}`)
+  if (repeat === 'none') return t('reminders.rule.none', { date: formatter.formatDate(startDate) })
+  if (repeat === 'daily') return t('reminders.rule.daily')
   if (rule.isRolling) {
     const unit = ({ weekly: 'weeks', monthly: 'months', everyNDays: 'days' } as const)[repeat]
     return t('reminders.rule.rolling', { duration: t(`common.durations.${unit}`, { count }) })
@@ -44,8 +46,8 @@ function describeRepeat(rule: ReminderRule, t: TFunction, formatter: Formatter):
   if (repeat === 'everyNDays') return t('reminders.rule.everyNDays', { count })
   if (repeat === 'monthly') {
     return count === 12
-      ? t('reminders.rule.yearly', { date: formatter.formatDate(getDatePart(startAt), 'dayMonth') })
-      : t('reminders.rule.monthly', { count, day: Number(startAt.slice(8, 10)) })
+      ? t('reminders.rule.yearly', { date: formatter.formatDate(startDate, 'dayMonth') })
+      : t('reminders.rule.monthly', { count, day: Number(startDate.slice(8)) })
   }
   const weekdays = WEEKDAYS.filter(({ weekday }) => getRuleWeekdays(rule).includes(weekday))
   if (weekdays.length === WEEKDAYS.length) return t('reminders.rule.daily')
