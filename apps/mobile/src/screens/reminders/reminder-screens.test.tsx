@@ -1,0 +1,66 @@
+import { expect, test } from '@jest/globals'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { renderApp } from '../../../test/render-app'
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }))
+}
+
+test('a medicine takes a title and Save, and a failed save keeps the form', async () => {
+  const { platform } = await renderApp({ pets: [{}], notificationPermission: 'undetermined' })
+  await pressButton(/No reminders today/)
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Thyroid pill')
+  expect(screen.getByText('Every day at 09:00')).toBeOnTheScreen()
+
+  platform.controls.failNextSqliteWrite('reminder_schedules')
+  await pressButton('Save reminder')
+  expect(await screen.findByText(/Couldn’t save/)).toBeOnTheScreen()
+  expect(screen.getByDisplayValue('Thyroid pill')).toBeOnTheScreen()
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Save reminder', busy: false }))
+  await waitFor(() =>
+    expect(platform.controls.listPendingNotifications()[0]).toMatchObject({
+      title: 'Zeytin: Thyroid pill',
+      timestampMs: Date.parse('2027-03-11T09:00+03:00'),
+    })
+  )
+})
+
+test('an interval of 0 gets an inline message, which goes with its field', async () => {
+  await renderApp({ pets: [{}], language: 'tr' })
+  await pressButton(/Bugün hatırlatma yok/)
+  fireEvent.press(await screen.findByRole('radio', { name: 'Tırnak' }))
+  fireEvent.changeText(await screen.findByLabelText('Kaç günde bir?'), '0')
+  await pressButton('Hatırlatmayı kaydet')
+  await screen.findByText('Lütfen işaretli alanları düzelt.')
+  expect(screen.getByText('1 ile 365 arasında bir tam sayı yaz.')).toBeOnTheScreen()
+  expect(screen.getByDisplayValue('Tırnak kesimi')).toBeOnTheScreen()
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Haftalık' }))
+  await waitFor(() => expect(screen.queryAllByText(/işaretli alanları/)).toHaveLength(0))
+  expect(screen.getByText('Her perşembe, saat 09:00')).toBeOnTheScreen()
+})
+
+test('a notification logs Given once and opens the detail screen', async () => {
+  const { controls } = (await renderApp({ hasSampleData: true })).platform
+  await screen.findByText('Pamuk · 20:00')
+  controls.setTimestampMs(Date.parse('2027-03-10T20:05+03:00'))
+  const { id } = controls.listDeliveredNotifications().at(-1)!
+
+  controls.tapNotification(id, 'given')
+  controls.tapNotification(id, 'given')
+  expect(await screen.findByText('Pamuk · given at 20:05')).toBeOnTheScreen()
+
+  controls.tapNotification(id)
+  expect(await screen.findByText('22 in stock')).toBeOnTheScreen()
+  expect(await screen.findByText('90% given')).toBeOnTheScreen()
+  await pressButton(/Today, 20:00/)
+  expect(await screen.findByText('Remove this entry')).toBeOnTheScreen()
+})
+
+test('Health lists each rule with its next time', async () => {
+  await renderApp({ hasSampleData: true, url: 'patiyol://health' })
+  fireEvent.press(await screen.findByRole('radio', { name: 'Reminders' }))
+  expect(await screen.findByText('14 days after the last time, at 09:00')).toBeOnTheScreen()
+  expect(screen.getByText('Wed 24 Mar, 09:00')).toBeOnTheScreen()
+})
