@@ -1,3 +1,4 @@
+import { findLastGivenEntry } from '@patiyol/shared'
 import Pause from 'lucide-react-native/icons/pause'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -27,6 +28,8 @@ export function ReminderOverview({ summary, onSelect }: ReminderOverviewProps): 
   const refillSelection = useSheetSelection<Reminder>()
   const { reminder, nextOccurrence, forecast } = summary
   const { supply, isSuspended } = reminder
+  const isMedicine = reminder.type === 'med'
+  const lastDose = isMedicine ? findLastGivenEntry(reminder.entries) : null
   const suspensionKey = reminder.petArchivedAt === null ? 'pausedBanner' : 'archivedBanner'
 
   return (
@@ -37,6 +40,7 @@ export function ReminderOverview({ summary, onSelect }: ReminderOverviewProps): 
         </AppText>
         <AppText variant="bodyStrong">{describeRule(reminder.rule, t, formatter)}</AppText>
         {reminder.instructions ? <AppText selectable>{reminder.instructions}</AppText> : null}
+{lastDose && <AppText variant="small" color="on-surface-variant">{t('reminders.occurrence.lastGiven', { time: formatter.formatDayTime(lastDose.actualAt, today) })}</AppText>}
       </Card>
       {!nextOccurrence && (
         <Banner
@@ -52,7 +56,8 @@ export function ReminderOverview({ summary, onSelect }: ReminderOverviewProps): 
               item={{ reminder, occurrence: nextOccurrence }}
               title={formatter.formatDayTime(nextOccurrence.scheduledAt, today)}
               details={[t('reminders.detail.next')]}
-              hasQuickAction
+              // A second tap lands on the following occurrence, and only a medicine asks first.
+              hasQuickAction={isMedicine || nextOccurrence.status === 'due'}
               onPress={onSelect}
             />
           )}

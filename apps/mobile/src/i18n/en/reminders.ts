@@ -33,6 +33,7 @@ export const reminders = {
     editTitle: 'Edit reminder',
     save: 'Save reminder',
     saved: 'Reminder saved',
+    forPet: 'For {{petName}}',
     type: 'Type',
     title: 'Title',
     amount: 'Amount',
@@ -141,7 +142,7 @@ export const reminders = {
     inactive: 'Paused and finished',
   },
   detail: {
-    next: 'Next',
+    next: 'Up next',
     pause: 'Pause reminder',
     pauseHint: 'Nothing rings or counts as missed',
     pausedBanner: 'Paused. Nothing rings or counts as missed.',

@@ -36,6 +36,7 @@ export const reminders: Translation<typeof source> = {
     editTitle: 'Hatırlatmayı düzenle',
     save: 'Hatırlatmayı kaydet',
     saved: 'Hatırlatma kaydedildi',
+    forPet: '{{petName}} için',
     type: 'Tür',
     title: 'Başlık',
     amount: 'Doz',

@@ -1,6 +1,10 @@
 import { expect, test } from '@jest/globals'
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native'
+import { createFakePlatform } from '../../../../../dev/fakes/node/fake-platform'
+import { createSeededPlatform } from '../../../../../dev/fakes/node/seeded-platform'
 import { renderApp } from '../../../test/render-app'
+import { App } from '../../App'
+import { createAppRuntime } from '../../services/app-runtime'
 
 async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }))
@@ -41,14 +45,16 @@ test('an interval of 0 gets an inline message, which goes with its field', async
   expect(screen.getByText('Her perşembe, saat 09:00')).toBeOnTheScreen()
 })
 
-test('a notification logs Given once and opens the detail screen', async () => {
-  const { controls } = (await renderApp({ hasSampleData: true })).platform
-  await screen.findByText('Pamuk · 20:00')
-  controls.setTimestampMs(Date.parse('2027-03-10T20:05+03:00'))
+test('Given on a notification launches the app and logs once; a tap opens the details', async () => {
+  const { directory } = (await createSeededPlatform({ hasSampleData: true })).platform
+  const timestampMs = Date.parse('2027-03-10T20:05+03:00')
+  const platform = createFakePlatform({ directory, timestampMs })
+  const { controls } = platform
   const { id } = controls.listDeliveredNotifications().at(-1)!
 
   controls.tapNotification(id, 'given')
   controls.tapNotification(id, 'given')
+  await renderAsync(<App runtime={createAppRuntime(platform)} />)
   expect(await screen.findByText('Pamuk · given at 20:05')).toBeOnTheScreen()
 
   controls.tapNotification(id)

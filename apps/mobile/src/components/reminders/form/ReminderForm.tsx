@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import type { Pet } from '../../../database/schema/pets'
 import { REMINDER_TYPES, type ReminderType } from '../../../database/schema/reminders'
 import { useZodForm } from '../../../hooks/forms/use-zod-form'
 import { useNotificationPermission } from '../../../hooks/notifications/use-notification-permission'
@@ -21,7 +22,9 @@ import {
 import { saveReminder } from '../../../services/reminders/save-reminder'
 import { showToast } from '../../../store/overlay-store'
 import { Banner } from '../../ui/Banner'
+import { ChipRow } from '../../ui/ChipRow'
 import { ChoiceChips } from '../../ui/ChoiceChips'
+import { Field } from '../../ui/Field'
 import { FormTextField } from '../../ui/FormFields'
 import { FormScreen } from '../../ui/FormScreen'
 import { TYPE_ICONS } from '../reminder-appearance'
@@ -31,11 +34,11 @@ import { SupplyFields } from './SupplyFields'
 const TYPE_DEPENDENT_FIELDS = ['title', 'repeat', 'everyNDays', 'everyNMonths'] as const
 
 interface ReminderFormProps {
-  petId: string
+  pet: Pet
   reminder: Reminder | null
 }
 
-export function ReminderForm({ petId, reminder }: ReminderFormProps): ReactElement {
+export function ReminderForm({ pet, reminder }: ReminderFormProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const today = useToday()
@@ -83,7 +86,7 @@ export function ReminderForm({ petId, reminder }: ReminderFormProps): ReactEleme
         saveMutation.mutateAsync({
           ...toReminderInput(values, initialValues),
           id: reminder?.id,
-          petId,
+          petId: pet.id,
         })
       }
       onSaved={handleSaved}
@@ -97,7 +100,7 @@ export function ReminderForm({ petId, reminder }: ReminderFormProps): ReactEleme
           onPress={requestPermission}
         />
       )}
-      <ChoiceChips
+      <Field label={t('reminders.form.forPet', { petName: pet.name })}><ChipRow><ChoiceChips
         label={t('reminders.form.type')}
         options={REMINDER_TYPES.map(value => ({
           value,
@@ -106,7 +109,7 @@ export function ReminderForm({ petId, reminder }: ReminderFormProps): ReactEleme
         }))}
         value={type}
         onChange={changeType}
-      />
+      /></ChipRow></Field>
       <View className="flex-row gap-3">
         <FormTextField
           control={control}

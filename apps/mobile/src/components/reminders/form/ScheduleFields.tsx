@@ -1,6 +1,6 @@
 import { hasInterval, REPEAT_KINDS } from '@patiyol/shared'
 import Repeat from 'lucide-react-native/icons/repeat'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -16,6 +16,8 @@ import { TimesField } from './TimesField'
 import { WeekdaysField } from './WeekdaysField'
 
 const SHORTEST_MONTH_DAY_COUNT = 28
+/** Fits five segments, or seven weekdays of 44 pt. */
+const MIN_SINGLE_ROW_WIDTH = 332
 
 export function ScheduleFields({
   control,
@@ -30,23 +32,25 @@ export function ScheduleFields({
     control,
     name: 'isRolling',
   }).field
+  const [isNarrow, setIsNarrow] = useState(false)
   const canRoll = supportsRolling({ repeat, times })
   const isRepeating = repeat !== 'none'
   const intervalName = repeat === 'monthly' ? 'everyNMonths' : 'everyNDays'
   const isClamped = repeat === 'monthly' && Number(startDate.slice(8)) > SHORTEST_MONTH_DAY_COUNT
 
   return (
-    <>
+    <View className="gap-4" onLayout={event => setIsNarrow(event.nativeEvent.layout.width < MIN_SINGLE_ROW_WIDTH)}>
       <FormChoiceField
         control={control}
         name="repeat"
+        variant={isNarrow ? 'chips' : 'segments'}
         label={t('reminders.form.repeat')}
         options={REPEAT_KINDS.map(value => ({
           value,
           label: t(`reminders.form.repeats.${value}`),
         }))}
       />
-      {repeat === 'weekly' && !(canRoll && isRolling) && <WeekdaysField control={control} />}
+      {repeat === 'weekly' && !(canRoll && isRolling) && <WeekdaysField control={control} isNarrow={isNarrow} />}
       {hasInterval(repeat) && (
         <FormTextField
           key={intervalName}
@@ -89,6 +93,6 @@ export function ScheduleFields({
           />
         </ListCard>
       )}
-    </>
+    </View>
   )
 }

@@ -11,7 +11,7 @@ import { Field } from '../../ui/Field'
 import { Touchable } from '../../ui/Touchable'
 import type { ControlProps } from './control-props'
 
-export function WeekdaysField({ control }: ControlProps): ReactElement {
+export function WeekdaysField({ control, isNarrow }: ControlProps & { isNarrow: boolean }): ReactElement {
   const { t } = useTranslation()
   const { formatDate } = useFormatter()
   const startDate = useWatch({ control, name: 'startDate' })
@@ -37,7 +37,8 @@ export function WeekdaysField({ control }: ControlProps): ReactElement {
               haptic="selection"
               onPress={() => onChange(isSelected ? otherWeekdays : [...weekdays, weekday].sort())}
               className={clsx(
-                'min-h-11 min-w-11 grow items-center justify-center rounded-full border px-1',
+                'min-h-11 items-center justify-center rounded-full border px-1',
+isNarrow ? 'min-w-16' : 'min-w-11 grow',
                 isSelected ? 'border-on-surface bg-on-surface' : 'border-divider bg-surface'
               )}
             >
