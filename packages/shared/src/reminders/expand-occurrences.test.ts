@@ -66,7 +66,12 @@ test.each([0, 1.5, 366, NaN])('everyN %d is rejected', everyN => {
   )
 })
 
-const ICAL_FREQUENCIES = { daily: 'DAILY', everyNDays: 'DAILY', weekly: 'WEEKLY', monthly: 'MONTHLY' }
+const ICAL_FREQUENCIES = {
+  daily: 'DAILY',
+  everyNDays: 'DAILY',
+  weekly: 'WEEKLY',
+  monthly: 'MONTHLY',
+}
 const ICAL_WEEKDAYS = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU']
 const padNumber = (value: number) => String(value).padStart(2, '0')
 
@@ -101,7 +106,8 @@ test('agrees with ical.js wherever RFC 5545 defines the same rule', () => {
       endAt: endKind === 'date' ? addDays(startDate, endValue) : undefined,
       count: endKind === 'count' ? endValue : undefined,
     }
-    const afterTimestampMs = toTimestampMs(rule.startAt, timeZone) + input.elapsedHourCount * HOUR_MS
+    const afterTimestampMs =
+      toTimestampMs(rule.startAt, timeZone) + input.elapsedHourCount * HOUR_MS
 
     const parts = [
       `FREQ=${ICAL_FREQUENCIES[repeat]};INTERVAL=${rule.everyN};BYHOUR=${hours}`,

@@ -42,7 +42,8 @@ function isStillDue(
 /** A later dose was given after its time. Westward travel must not open it again. */
 function isSuperseded({ scheduledAt }: Occurrence, entries: LogEntry[]): boolean {
   return entries.some(
-    entry => entry.status === 'given' && entry.scheduledAt > scheduledAt && entry.actualAt > scheduledAt
+    entry =>
+      entry.status === 'given' && entry.scheduledAt > scheduledAt && entry.actualAt > scheduledAt
   )
 }
 

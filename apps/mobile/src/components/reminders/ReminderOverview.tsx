@@ -40,7 +40,13 @@ export function ReminderOverview({ summary, onSelect }: ReminderOverviewProps): 
         </AppText>
         <AppText variant="bodyStrong">{describeRule(reminder.rule, t, formatter)}</AppText>
         {reminder.instructions ? <AppText selectable>{reminder.instructions}</AppText> : null}
-{lastDose && <AppText variant="small" color="on-surface-variant">{t('reminders.occurrence.lastGiven', { time: formatter.formatDayTime(lastDose.actualAt, today) })}</AppText>}
+        {lastDose && (
+          <AppText variant="small" color="on-surface-variant">
+            {t('reminders.occurrence.lastGiven', {
+              time: formatter.formatDayTime(lastDose.actualAt, today),
+            })}
+          </AppText>
+        )}
       </Card>
       {!nextOccurrence && (
         <Banner

@@ -8,10 +8,15 @@ export function ReminderFormScreen({ route }: StackScreenProps<'ReminderForm'>):
   const { petId, reminderId } = route.params
   return (
     <PetGuard petId={petId}>
-      {pet => reminderId ? (
-    <ReminderGuard reminderId={reminderId}>
-      {({ reminder }) => <ReminderForm pet={pet} reminder={reminder} />}
-    </ReminderGuard>) : <ReminderForm pet={pet} reminder={null} />}
+      {pet =>
+        reminderId ? (
+          <ReminderGuard reminderId={reminderId}>
+            {({ reminder }) => <ReminderForm pet={pet} reminder={reminder} />}
+          </ReminderGuard>
+        ) : (
+          <ReminderForm pet={pet} reminder={null} />
+        )
+      }
     </PetGuard>
   )
 }

@@ -33,7 +33,11 @@ test.each<[Partial<ReminderFormValues>, string, string]>([
   [{ endKind: 'count', endCount: '1000' }, 'endCount', 'from 1 to 999'],
   [{ repeat: 'weekly', weekdays: [] }, 'weekdays', 'at least one day'],
   [{ repeat: 'none', startDate: '2027-03-10' }, 'startDate', 'in the future'],
-  [{ repeat: 'weekly', weekdays: [1], endKind: 'date', endDate: '2027-03-13' }, 'endDate', 'future'],
+  [
+    { repeat: 'weekly', weekdays: [1], endKind: 'date', endDate: '2027-03-13' },
+    'endDate',
+    'future',
+  ],
   [{ startDate: '2027-03-01', endKind: 'count', endCount: '5' }, 'endCount', 'in the future'],
   [{ hasSupply: true, supplyQuantity: '-1' }, 'supplyQuantity', 'from 0 to 9999'],
   [{ hasSupply: true, supplyQuantity: '9', quantityPerDose: '0' }, 'quantityPerDose', 'above 0'],

@@ -100,16 +100,20 @@ export function ReminderForm({ pet, reminder }: ReminderFormProps): ReactElement
           onPress={requestPermission}
         />
       )}
-      <Field label={t('reminders.form.forPet', { petName: pet.name })}><ChipRow><ChoiceChips
-        label={t('reminders.form.type')}
-        options={REMINDER_TYPES.map(value => ({
-          value,
-          label: t(`reminders.types.${value}`),
-          icon: value === type ? TYPE_ICONS[value] : undefined,
-        }))}
-        value={type}
-        onChange={changeType}
-      /></ChipRow></Field>
+      <Field label={t('reminders.form.forPet', { petName: pet.name })}>
+        <ChipRow>
+          <ChoiceChips
+            label={t('reminders.form.type')}
+            options={REMINDER_TYPES.map(value => ({
+              value,
+              label: t(`reminders.types.${value}`),
+              icon: value === type ? TYPE_ICONS[value] : undefined,
+            }))}
+            value={type}
+            onChange={changeType}
+          />
+        </ChipRow>
+      </Field>
       <View className="flex-row gap-3">
         <FormTextField
           control={control}

@@ -39,7 +39,10 @@ export function ScheduleFields({
   const isClamped = repeat === 'monthly' && Number(startDate.slice(8)) > SHORTEST_MONTH_DAY_COUNT
 
   return (
-    <View className="gap-4" onLayout={event => setIsNarrow(event.nativeEvent.layout.width < MIN_SINGLE_ROW_WIDTH)}>
+    <View
+      className="gap-4"
+      onLayout={event => setIsNarrow(event.nativeEvent.layout.width < MIN_SINGLE_ROW_WIDTH)}
+    >
       <FormChoiceField
         control={control}
         name="repeat"
@@ -50,7 +53,9 @@ export function ScheduleFields({
           label: t(`reminders.form.repeats.${value}`),
         }))}
       />
-      {repeat === 'weekly' && !(canRoll && isRolling) && <WeekdaysField control={control} isNarrow={isNarrow} />}
+      {repeat === 'weekly' && !(canRoll && isRolling) && (
+        <WeekdaysField control={control} isNarrow={isNarrow} />
+      )}
       {hasInterval(repeat) && (
         <FormTextField
           key={intervalName}

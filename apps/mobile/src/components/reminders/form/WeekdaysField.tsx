@@ -11,7 +11,10 @@ import { Field } from '../../ui/Field'
 import { Touchable } from '../../ui/Touchable'
 import type { ControlProps } from './control-props'
 
-export function WeekdaysField({ control, isNarrow }: ControlProps & { isNarrow: boolean }): ReactElement {
+export function WeekdaysField({
+  control,
+  isNarrow,
+}: ControlProps & { isNarrow: boolean }): ReactElement {
   const { t } = useTranslation()
   const { formatDate } = useFormatter()
   const startDate = useWatch({ control, name: 'startDate' })
@@ -38,7 +41,7 @@ export function WeekdaysField({ control, isNarrow }: ControlProps & { isNarrow: 
               onPress={() => onChange(isSelected ? otherWeekdays : [...weekdays, weekday].sort())}
               className={clsx(
                 'min-h-11 items-center justify-center rounded-full border px-1',
-isNarrow ? 'min-w-16' : 'min-w-11 grow',
+                isNarrow ? 'min-w-16' : 'min-w-11 grow',
                 isSelected ? 'border-on-surface bg-on-surface' : 'border-divider bg-surface'
               )}
             >
