@@ -72,7 +72,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
         <IconTile icon={MailCheck} size={56} />
         <View className="flex-1">
           <AppText>{t('account.signIn.codeSent')}</AppText>
-          <AppText variant="bodyStrong">{email}</AppText>
+          <AppText variant="smallStrong">{email}</AppText>
         </View>
       </View>
       <TextField

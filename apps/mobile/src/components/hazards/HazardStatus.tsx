@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, isPointActive, type Hazard } from '@patiyol/shared'
+import { DAY_MS, HOUR_MS, isPointActive, MINUTE_MS, type Hazard } from '@patiyol/shared'
 import { useNavigation } from '@react-navigation/native'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
@@ -19,7 +19,8 @@ function HazardBadges({ hazard }: { hazard: Hazard }): ReactElement {
   const { formatTimeAgo } = useFormatter()
   const { nowMs } = useClock()
   const { confirmations, lastConfirmedAt, viewerVote } = hazard
-  const age = lastConfirmedAt && formatTimeAgo(nowMs - Date.parse(lastConfirmedAt))
+  const ageMs = lastConfirmedAt ? nowMs - Date.parse(lastConfirmedAt) : Infinity
+  const age = lastConfirmedAt && formatTimeAgo(ageMs)
   const remainingMs = Date.parse(hazard.expiresAt) - nowMs
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -27,7 +28,10 @@ function HazardBadges({ hazard }: { hazard: Hazard }): ReactElement {
         <StatusBadge
           tone="success"
           icon={Users}
-          label={t('hazards.status.confirmed', { count: confirmations, age })}
+          label={t(ageMs < MINUTE_MS ? 'hazards.status.confirmedNow' : 'hazards.status.confirmed', {
+            count: confirmations,
+            age,
+          })}
         />
       ) : (
         <StatusBadge

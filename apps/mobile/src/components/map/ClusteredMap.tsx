@@ -13,13 +13,14 @@ import {
   getPinLayout,
   type PinCluster,
 } from '../../services/map/pin-clusters'
-import type { Palette } from '../../theme/colors'
+import { PALETTES, type Palette } from '../../theme/colors'
 import { AppText } from '../ui/AppText'
 import { ListCard } from '../ui/ListCard'
 import { ListRow } from '../ui/ListRow'
 import { Sheet } from '../ui/Sheet'
 
 const MAX_SHOWN_COUNT = 99
+const HALO_ALPHA_HEX = '38'
 
 interface ClusteredMapProps extends Pick<
   MapViewProps,
@@ -109,8 +110,11 @@ export function ClusteredMap({
     lng: position.lng,
     zIndex: 0,
     accessibilityLabel: t('map.location.mine'),
-    contentKey: palette.surface,
-    content: renderMarkerDisc({ size: 20, color: palette.primary, borderColor: palette.surface }),
+    contentKey: palette.primary,
+    content: renderMarkerDisc(
+      { size: 40, color: `${palette.primary}${HALO_ALPHA_HEX}`, borderColor: 'transparent' },
+      renderMarkerDisc({ size: 20, color: palette.primary, borderColor: PALETTES.light.surface })
+    ),
   }
   const closeOverlap = (): void => setOverlap({ ...overlap, isOpen: false })
 

@@ -40,7 +40,7 @@ export function PositionField({
   const palette = usePalette()
   const locateUser = useLocateUser()
   const mapRef = useRef<MapViewHandle>(null)
-  const isTapPendingRef = useRef(false)
+  const keepsCameraRef = useRef(true)
   const viewRadiusM = Math.max(MIN_VIEW_RADIUS_M, (radiusM ?? 0) * 1.2)
   const pins = value
     ? [
@@ -57,15 +57,15 @@ export function PositionField({
 
   // The camera follows every change except a tap, which would move the map under the finger.
   const showValue = useEffectEvent(() => {
-    if (value && !isTapPendingRef.current)
+    if (value && !keepsCameraRef.current)
       mapRef.current?.showRegion(getRegionAround(value, viewRadiusM))
-    isTapPendingRef.current = false
+    keepsCameraRef.current = false
   })
   useEffect(() => showValue(), [value?.lat, value?.lng, viewRadiusM])
 
   function selectTappedPosition(position: Coordinates): void {
     // The first tap is on a whole city, and needs a closer view to be corrected.
-    isTapPendingRef.current = value !== null
+    keepsCameraRef.current = value !== null
     onChange(position)
   }
 

@@ -1,15 +1,12 @@
 import { roundDevicePosition, type Coordinates } from '@patiyol/shared'
-import { useIsFocused, useNavigation } from '@react-navigation/native'
-import { useEffect, useEffectEvent, useMemo } from 'react'
+import { useNavigation } from '@react-navigation/native'
+import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { MapCircle, MapMarker } from '../../platform/map-view'
 import { NEARBY_HAZARD_RADIUS_M, sortByDistance } from '../../services/hazards/hazard-proximity'
-import { getSnapshotCells, refreshHazardSnapshot } from '../../services/hazards/hazard-snapshot'
 import { createPinCircles, createPinMarker } from '../map/map-markers'
 import { HAZARD_ICONS } from '../map/point-appearance'
-import { useItemEvents } from '../server/use-live-cells'
 import { useClock } from '../use-clock'
-import { useServiceContext } from '../use-service-context'
 import { usePalette } from '../use-theme'
 import { useHazardPrefetch } from './use-hazard-prefetch'
 import { useHazardSnapshot } from './use-hazard-records'
@@ -22,7 +19,6 @@ export function useWalkHazards(position: Coordinates | null): {
   circles: MapCircle[]
 } {
   const { t } = useTranslation()
-  const context = useServiceContext()
   const navigation = useNavigation()
   const palette = usePalette()
   const snapshot = useHazardSnapshot()
@@ -33,19 +29,7 @@ export function useWalkHazards(position: Coordinates | null): {
     () => (lat === undefined || lng === undefined ? null : { lat, lng }),
     [lat, lng]
   )
-  const isVisible = useIsFocused() && center !== null
-
-  function forceRefresh(): void {
-    if (center) void refreshHazardSnapshot(context, center, { isForced: true })
-  }
-  const handleAppear = useEffectEvent(forceRefresh)
-  useEffect(() => {
-    if (isVisible) handleAppear()
-  }, [isVisible])
-  useHazardPrefetch(center)
-  useItemEvents(isVisible ? getSnapshotCells(center) : [], events => {
-    if (!events || events.some(event => event.kind === 'hazard')) forceRefresh()
-  })
+  useHazardPrefetch(center, { refreshesOnFocus: true })
 
   return useMemo(() => {
     const hazards =

@@ -1,4 +1,4 @@
-import { SECOND_MS, type LocationFix } from '@patiyol/shared'
+import { MINUTE_MS, SECOND_MS, type LocationFix } from '@patiyol/shared'
 import { useQuery, useQueryClient } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { hasPositionAccess } from '../../services/location/location-access'
@@ -7,6 +7,7 @@ import { useLocationAccess } from './use-location-access'
 
 const POSITION_QUERY_KEY = ['current-position']
 const FIX_TIMEOUT_MS = 10 * SECOND_MS
+const MAX_FALLBACK_AGE_MS = 2 * MINUTE_MS
 
 interface CurrentPositionState {
   /** Null without permission, and until the first fix. */
@@ -17,24 +18,26 @@ interface CurrentPositionState {
 
 /** Never prompts. Reads on mount and on each foreground, and continuously while `isWatching`. */
 export function useCurrentPosition({ isWatching = false } = {}): CurrentPositionState {
-  const { location } = usePlatform()
+  const { clock, location } = usePlatform()
   const queryClient = useQueryClient()
   const { access } = useLocationAccess()
   const hasAccess = hasPositionAccess(access)
   const query = useQuery({
     queryKey: POSITION_QUERY_KEY,
-    queryFn: () => location.getCurrentFix(FIX_TIMEOUT_MS),
+    async queryFn() {
+      const fix = await location.getCurrentFix(FIX_TIMEOUT_MS)
+      const lastFix = queryClient.getQueryData<LocationFix | null>(POSITION_QUERY_KEY)
+      return (
+        fix ??
+        (lastFix && clock.getTimestampMs() - lastFix.t < MAX_FALLBACK_AGE_MS ? lastFix : null)
+      )
+    },
     enabled: hasAccess,
   })
 
   useEffect(() => {
     if (!hasAccess || !isWatching) return undefined
-    return location.watchFixes(fix => {
-      // A pending read that times out must not replace this fix with null.
-      void queryClient
-        .cancelQueries({ queryKey: POSITION_QUERY_KEY })
-        .then(() => queryClient.setQueryData(POSITION_QUERY_KEY, fix))
-    })
+    return location.watchFixes(fix => queryClient.setQueryData(POSITION_QUERY_KEY, fix))
   }, [hasAccess, isWatching, location, queryClient])
 
   const position = (hasAccess && query.data) || null

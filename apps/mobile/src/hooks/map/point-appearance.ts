@@ -2,12 +2,12 @@ import type { BowlStatus, BowlType, HazardType, SharedPoint } from '@patiyol/sha
 import type { TFunction } from 'i18next'
 import type { LucideIcon } from 'lucide-react-native'
 import BottleWine from 'lucide-react-native/icons/bottle-wine'
-import CircleOff from 'lucide-react-native/icons/circle-off'
 import DropletOff from 'lucide-react-native/icons/droplet-off'
 import Droplets from 'lucide-react-native/icons/droplets'
+import Fish from 'lucide-react-native/icons/fish'
+import FishOff from 'lucide-react-native/icons/fish-off'
 import House from 'lucide-react-native/icons/house'
 import Skull from 'lucide-react-native/icons/skull'
-import Soup from 'lucide-react-native/icons/soup'
 import SprayCan from 'lucide-react-native/icons/spray-can'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { Tone } from '../../theme/colors'
@@ -19,11 +19,11 @@ export const HAZARD_ICONS: Record<HazardType, LucideIcon> = {
   other: TriangleAlert,
 }
 export const BOWL_ICONS: Record<BowlType, Record<BowlStatus, LucideIcon>> = {
-  food: { fresh: Soup, empty: CircleOff },
+  food: { fresh: Fish, empty: FishOff },
   water: { fresh: Droplets, empty: DropletOff },
 }
 export const AID_POINT_APPEARANCES = {
-  bowl: { icon: Soup, tone: 'info' },
+  bowl: { icon: Fish, tone: 'info' },
   shelter: { icon: House, tone: 'success' },
 } as const
 

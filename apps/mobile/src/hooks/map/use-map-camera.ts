@@ -8,7 +8,7 @@ import { DEFAULT_REGION, getRegionAround } from '../../services/map/map-region'
 import { usePlatform } from '../use-service-context'
 
 const REGION_STORAGE_KEY = 'map-region'
-const NEIGHBOURHOOD_RADIUS_M = 450
+const NEIGHBOURHOOD_RADIUS_M = 350
 /** As a fraction of the map's height, from its centre. */
 const REVEAL_OFFSET = 0.22
 

@@ -31,11 +31,12 @@ export const account = {
   },
   alerts: {
     title: 'Nearby alerts',
-    summary: 'Poison within 1 km, lost pets within 5 km',
+    summary: 'Poison within 1\u00a0km, lost pets within 5\u00a0km',
     question: 'Get alerts near you?',
-    description: 'We’ll notify you of poison reported within 1 km and pets lost within 5 km.',
+    description:
+      'We’ll notify you of poison reported within 1\u00a0km and pets lost within 5\u00a0km.',
     privacy:
-      'Each time you open Patiyol, it sends your location, rounded to about 100 m. Only the latest one is kept, and other users never see it.',
+      'Each time you open Patiyol, it sends your location, rounded to about 100\u00a0m. Only the latest one is kept, and other users never see it.',
     allow: 'Allow nearby alerts',
     blocked: 'Nearby alerts can’t reach you',
     needsNotifications: 'Allow notifications for Patiyol.',

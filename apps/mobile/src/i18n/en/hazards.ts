@@ -16,6 +16,7 @@ export const hazards = {
   shareText: '{{title}} reported on Patiyol ({{time}})',
   status: {
     confirmed: '{{count}} confirmed, last {{age}}',
+    confirmedNow: '{{count}} confirmed, just now',
     unconfirmed: 'Not confirmed yet',
     lastSeen: 'Last seen {{age}}',
     daysLeft_one: '{{count}} day left',
@@ -43,6 +44,7 @@ export const hazards = {
       'People within 1 km get an alert. Everyone can see this report, but not who sent it.',
     send: 'Send report',
     saveDraft: 'Save as draft',
+    oldDraft: 'You saved this {{age}}. Send it only if it may still be there.',
     keptAsDraft: 'Your report is also saved as a draft.',
     outcomes: {
       reported: 'Reported. Thank you for the warning!',

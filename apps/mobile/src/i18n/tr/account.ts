@@ -15,7 +15,7 @@ export const account: Translation<typeof source> = {
     emailHint: 'Şifre yok; sana bir kod göndereceğiz. Adresini diğer kullanıcılar göremez.',
     sendCode: 'Kod gönder',
     sending: 'Gönderiliyor…',
-    codeTitle: 'E-postanı kontrol et',
+    codeTitle: 'Kodu gir',
     codeSent: 'Kodu şu adrese gönderdik:',
     code: '6 haneli kod',
     codeHint: 'Kod {{minutes}} dakika geçerli. Gelmediyse spam klasörüne bak.',
@@ -34,10 +34,10 @@ export const account: Translation<typeof source> = {
   },
   alerts: {
     title: 'Yakın çevre uyarıları',
-    summary: '1 km içinde zehir, 5 km içinde kayıp ilanı',
+    summary: '1\u00a0km içinde zehir, 5\u00a0km içinde kayıp ilanı',
     question: 'Çevrende olanlardan haberin olsun mu?',
     description:
-      '1 km içinde zehir bildirilirse ya da 5 km içinde bir hayvan kaybolursa sana haber veririz.',
+      '1\u00a0km içinde zehir bildirilirse ya da 5\u00a0km içinde bir hayvan kaybolursa sana haber veririz.',
     privacy:
       'Patiyol’u her açtığında konumun yaklaşık 100 metreye yuvarlanarak gönderilir. Yalnızca son konumun saklanır; diğer kullanıcılar göremez.',
     allow: 'Uyarıları aç',

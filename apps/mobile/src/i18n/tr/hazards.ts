@@ -14,6 +14,7 @@ export const hazards: Translation<typeof source> = {
   shareText: 'Patiyol uyarısı: {{title}} ({{time}})',
   status: {
     confirmed: '{{count}} kişi doğruladı, en son {{age}}',
+    confirmedNow: '{{count}} kişi doğruladı, az önce',
     unconfirmed: 'Henüz doğrulanmadı',
     lastSeen: 'En son {{age}} görüldü',
     daysLeft_one: '{{count}} gün kaldı',
@@ -42,6 +43,7 @@ export const hazards: Translation<typeof source> = {
       '1 km içindekilere uyarı gider. Bildirimi herkes görebilir; kimin gönderdiği görünmez.',
     send: 'Bildir',
     saveDraft: 'Taslak olarak kaydet',
+    oldDraft: 'Bunu {{age}} kaydettin. Yalnızca hâlâ orada olabileceğini düşünüyorsan gönder.',
     keptAsDraft: 'Bildirimin taslak olarak da kaydedildi.',
     outcomes: {
       reported: 'Bildirildi. Uyardığın için teşekkürler!',

@@ -1,4 +1,4 @@
-import { DEFAULT_HAZARD_RADIUS_M, HAZARD_TYPES } from '@patiyol/shared'
+import { DAY_MS, DEFAULT_HAZARD_RADIUS_M, HAZARD_TYPES } from '@patiyol/shared'
 import { useState, type ReactElement } from 'react'
 import { FormProvider, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -6,12 +6,15 @@ import { DuplicateHazardSheet } from '../../components/hazards/DuplicateHazardSh
 import { PointNoteAndPhotoFields, PointPositionField } from '../../components/map/PointFormFields'
 import { OfflineBanner } from '../../components/server/OfflineBanner'
 import { AppText } from '../../components/ui/AppText'
+import { Banner } from '../../components/ui/Banner'
 import { FormChoiceField } from '../../components/ui/FormFields'
 import { FormScreen } from '../../components/ui/FormScreen'
 import { useZodForm } from '../../hooks/forms/use-zod-form'
 import { useHazardSubmission } from '../../hooks/hazards/use-hazard-submission'
 import { HAZARD_ICONS } from '../../hooks/map/point-appearance'
 import { useIsOnline } from '../../hooks/server/use-is-online'
+import { useClock } from '../../hooks/use-clock'
+import { useFormatter } from '../../hooks/use-formatter'
 import { usePlatform } from '../../hooks/use-service-context'
 import type { StackParams, StackScreenProps } from '../../navigation/params'
 import {
@@ -66,6 +69,9 @@ export function HazardFormScreen({
   const { control } = form
   const [hazardType, radiusM] = useWatch({ control, name: ['hazardType', 'radiusM'] })
   const { submitHazard, errorMessage, hasSavedDraft, duplicatePrompt } = useHazardSubmission()
+  const { formatTimeAgo } = useFormatter()
+  const { nowMs } = useClock()
+  const draftAgeMs = 'draft' in route.params ? nowMs - route.params.draft.createdAt : 0
   const { isNew } = initialValues
   const radiiM = [...new Set([...RADIUS_OPTIONS_M, initialValues.radiusM])].sort(
     (first, second) => first - second
@@ -92,6 +98,12 @@ export function HazardFormScreen({
         }}
       >
         <OfflineBanner />
+        {draftAgeMs > DAY_MS && (
+          <Banner
+            tone="warning"
+            message={t('hazards.form.oldDraft', { age: formatTimeAgo(draftAgeMs) })}
+          />
+        )}
         <FormChoiceField
           control={control}
           name="hazardType"

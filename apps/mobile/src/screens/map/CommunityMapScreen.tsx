@@ -126,16 +126,16 @@ function CommunityMap({
         <LayerChips {...layers} />
         <View pointerEvents="box-none" className="flex-row items-start gap-2">
           <MapNotices query={query} viewport={viewport} onLocate={showOwnPosition} />
-          <View pointerEvents="box-none" className="gap-2">
-            <CommunityMapActions />
-            {!selectedPoint && (
+          {!selectedPoint && (
+            <View pointerEvents="box-none" className="gap-2">
+              <CommunityMapActions />
               <IconButton
                 icon={LocateFixed}
                 label={t('map.location.show')}
                 onPress={showOwnPosition}
               />
-            )}
-          </View>
+            </View>
+          )}
         </View>
       </View>
       {selectedPoint ? (

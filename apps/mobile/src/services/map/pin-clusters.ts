@@ -11,6 +11,8 @@ const MAX_UNCLUSTERED_PIN_COUNT = 100
 const MAX_CIRCLE_COUNT = 60
 const CLUSTER_RADIUS_PX = 44
 const MARKER_RADIUS_PX = 18
+/** A level's clusters apply as soon as their markers no longer overlap. */
+const EARLY_SPLIT_ZOOM = Math.log2(CLUSTER_RADIUS_PX / (2 * MARKER_RADIUS_PX))
 const TILE_SIZE_PX = 256
 /** Every base map reaches this zoom. Pins that still overlap here are offered as a list. */
 const MAX_ZOOM = 19
@@ -73,7 +75,7 @@ export function getPinLayout(index: PinIndex, region: MapRegion, widthPx: number
     clusters: [],
   }
 
-  let zoom = Math.min(Math.floor(getZoom(region, widthPx)), MAX_ZOOM)
+  let zoom = Math.min(Math.floor(getZoom(region, widthPx) + EARLY_SPLIT_ZOOM), MAX_ZOOM)
   let features = index.clusters.getClusters([west, south, east, north], zoom)
   while (zoom > 0 && layout.pins.length + features.length > MAX_LAYOUT_MARKER_COUNT)
     features = index.clusters.getClusters([west, south, east, north], --zoom)
