@@ -32,6 +32,8 @@ export const notifications = {
   },
   status: {
     title: 'Notifications',
+    rowOn: 'On · see what’s coming',
+    rowOff: 'Off · you get no reminders',
     on: 'Notifications are on',
     off: 'Notifications are off',
     offDetail: 'You won’t be reminded of vaccines or medicine.',

@@ -35,6 +35,8 @@ export const notifications: Translation<typeof source> = {
   },
   status: {
     title: 'Bildirimler',
+    rowOn: 'Açık · sıradakileri gör',
+    rowOff: 'Kapalı · hatırlatma gelmiyor',
     on: 'Bildirimler açık',
     off: 'Bildirimler kapalı',
     offDetail: 'Aşı ve ilaç hatırlatmaları sana ulaşmaz.',

@@ -1,4 +1,4 @@
-import { SPECIES } from '@patiyol/shared'
+import { PROTOCOLS, SPECIES } from '@patiyol/shared'
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -9,7 +9,7 @@ import { SPECIES_ICONS } from '../../components/pets/species-icons'
 import { FormChoiceField, FormTextField } from '../../components/ui/FormFields'
 import { FormScreen } from '../../components/ui/FormScreen'
 import { Section } from '../../components/ui/Section'
-import { SEXES } from '../../database/schema/pets'
+import { SEXES, type Pet } from '../../database/schema/pets'
 import { useZodForm } from '../../hooks/forms/use-zod-form'
 import { usePetById } from '../../hooks/pets/use-pet-list'
 import { useToday } from '../../hooks/use-clock'
@@ -36,6 +36,14 @@ export function PetFormScreen({ navigation, route }: StackScreenProps<'PetForm'>
   const { control } = form
   const hasUnusualMicrochip = useWatch({ control, name: 'microchip', compute: isUnusualMicrochip })
 
+  function leaveForm(savedPet: Pet): void {
+    const hasNewProtocol =
+      savedPet.species !== pet?.species && PROTOCOLS[savedPet.species].length > 0
+    if (hasNewProtocol && savedPet.archivedAt === null)
+      navigation.replace('ProtocolForm', { petId: savedPet.id })
+    else navigation.goBack()
+  }
+
   return (
     <FormScreen
       title={t(pet ? 'pets.form.editTitle' : 'pets.form.newTitle')}
@@ -44,7 +52,7 @@ export function PetFormScreen({ navigation, route }: StackScreenProps<'PetForm'>
       onSubmit={values =>
         saveMutation.mutateAsync({ ...toPetInput(values, pet, today), id: pet?.id })
       }
-      onSaved={() => navigation.goBack()}
+      onSaved={leaveForm}
     >
       <PetPhotoField control={control} />
       <FormTextField

@@ -4,6 +4,7 @@ import Settings from 'lucide-react-native/icons/settings'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { BirthdayCard } from '../../components/pets/BirthdayCard'
 import { NoPetsState } from '../../components/pets/NoPetsState'
 import { PetOverviewCard } from '../../components/pets/PetOverviewCard'
 import { PetSwitcher } from '../../components/pets/PetSwitcher'
@@ -11,13 +12,16 @@ import { TodaySection } from '../../components/reminders/TodaySection'
 import { Banner } from '../../components/ui/Banner'
 import { IconButton } from '../../components/ui/IconButton'
 import { Screen } from '../../components/ui/Screen'
+import { NextDueCard } from '../../components/vaccines/NextDueCard'
 import { LastWalkCard } from '../../components/walks/LastWalkCard'
 import { useActivePet } from '../../hooks/pets/use-pet-list'
+import { useAttentionPetIds } from '../../hooks/vaccines/use-vaccine-schedules'
 
 export function PetsScreen(): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const pet = useActivePet()
+  const attentionPetIds = useAttentionPetIds()
   return (
     <Screen
       kind="tab"
@@ -32,14 +36,17 @@ export function PetsScreen(): ReactElement {
     >
       {pet ? (
         <>
-          <PetSwitcher />
+          <PetSwitcher attentionPetIds={attentionPetIds} />
           <PetOverviewCard pet={pet}>
-            {pet.archivedAt !== null && (
+            {pet.archivedAt === null ? (
+              <NextDueCard pet={pet} />
+            ) : (
               <Banner tone="neutral" icon={Archive} message={t('pets.profile.archivedBanner')} />
             )}
           </PetOverviewCard>
           <View className="flex-row flex-wrap gap-3">
             <LastWalkCard pet={pet} />
+            {pet.archivedAt === null && <BirthdayCard pet={pet} />}
           </View>
           <TodaySection />
         </>

@@ -1,4 +1,4 @@
-import { addDays, getNextBirthday } from '@patiyol/shared'
+import { addMonths, getNextBirthday } from '@patiyol/shared'
 import type { ServiceContext } from '../context'
 import {
   getDeliveryTimestampMs,
@@ -6,16 +6,22 @@ import {
   type SourceNotification,
 } from './notification-source'
 
-/** The next two birthdays of each pet. Later ones do not count as omitted from the plan. */
+/** Later birthdays do not count as omitted from the plan. */
+const PLANNED_BIRTHDAY_COUNT = 2
+
 export function getBirthdayNotifications(
   { i18n }: ServiceContext,
   { pets, nowMs, today, timeZone }: NotificationSourceInput
 ): SourceNotification[] {
-  const fromDate = getDeliveryTimestampMs(today, timeZone) > nowMs ? today : addDays(today, 1)
+  const isPastDeliveryTime = getDeliveryTimestampMs(today, timeZone) <= nowMs
   return pets.flatMap(({ id, name, birthDate, isBirthDateEstimated }) => {
     if (!birthDate) return []
-    const nextBirthday = getNextBirthday(birthDate, fromDate)
-    const birthdays = [nextBirthday, getNextBirthday(birthDate, addDays(nextBirthday.date, 1))]
+    const firstBirthday = getNextBirthday(birthDate, today)
+    const elapsedCount = firstBirthday.date === today && isPastDeliveryTime ? 1 : 0
+    const birthdays = Array.from({ length: elapsedCount + PLANNED_BIRTHDAY_COUNT }, (_, index) => {
+      const ageYears = firstBirthday.ageYears + index
+      return { date: addMonths(birthDate, ageYears * 12), ageYears }
+    })
     return birthdays.map(({ date, ageYears }) => ({
       id: `birthday:${id}:${date}`,
       timestampMs: getDeliveryTimestampMs(date, timeZone),

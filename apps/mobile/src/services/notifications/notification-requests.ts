@@ -1,4 +1,4 @@
-import { NOTIFICATION_BUDGETS, planNotifications } from '@patiyol/shared'
+import { NOTIFICATION_BUDGETS, planNotifications, SECOND_MS } from '@patiyol/shared'
 import { selectPets } from '../../database/repositories/pets'
 import type { NotificationRequest } from '../../platform/notifications'
 import type { ClockSnapshot } from '../../store/clock-store'
@@ -17,18 +17,25 @@ const SOURCES: NotificationSource[] = [
 ]
 
 export const TRUNCATION_NOTICE_ID = 'truncation-notice'
+/** Longer than a sync takes. */
+const MIN_NOTICE_LEAD_MS = 30 * SECOND_MS
 
-/** Every request that should be pending at `clock`. */
+/**
+ * Every request that should be pending at `clock`. One of `delayedAlarms` keeps its slot only while
+ * a source still lists it, so that a dose that has been logged does not ring afterwards.
+ */
 export async function buildNotificationRequests(
   context: ServiceContext,
-  clock: ClockSnapshot
+  clock: ClockSnapshot,
+  delayedAlarms: NotificationRequest[] = []
 ): Promise<NotificationRequest[]> {
   const { database, i18n, platform, settingsStore } = context
   const pets = (await database.read(selectPets)).filter(pet => pet.archivedAt === null)
-  const candidates = await Promise.all(SOURCES.map(source => source(context, { ...clock, pets })))
-  const plan = planNotifications(candidates.flat(), {
+  const candidates = (await Promise.all(SOURCES.map(source => source(context, { ...clock, pets })))).flat()
+  const retainedAlarms = delayedAlarms.filter(alarm => candidates.some(({ id }) => id === alarm.id))
+  const plan = planNotifications(candidates, {
     nowMs: clock.nowMs,
-    budget: NOTIFICATION_BUDGETS[platform.appInfo.os],
+    budget: NOTIFICATION_BUDGETS[platform.appInfo.os] - retainedAlarms.length,
   })
 
   const { soundPack } = settingsStore.getState()
@@ -41,12 +48,13 @@ export async function buildNotificationRequests(
   if (plan.truncationTimestampMs !== null) {
     requests.push({
       id: TRUNCATION_NOTICE_ID,
-      timestampMs: plan.truncationTimestampMs,
+      // A notice that is too close to be scheduled would leave the omitted reminders unannounced.
+      timestampMs: Math.max(plan.truncationTimestampMs, clock.nowMs + MIN_NOTICE_LEAD_MS),
       title: i18n.t('notifications.truncation.title'),
       body: i18n.t('notifications.truncation.body'),
       data: { url: 'patiyol://pets' },
       soundPack,
     })
   }
-  return requests
+  return [...retainedAlarms, ...requests]
 }

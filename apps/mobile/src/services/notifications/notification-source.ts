@@ -14,6 +14,7 @@ export interface NotificationSourceInput extends ClockSnapshot {
   pets: Pet[]
 }
 
+/** A source also lists the past hour's notifications that still apply; Android may deliver them late. */
 export type NotificationSource = (
   context: ServiceContext,
   input: NotificationSourceInput

@@ -1,4 +1,4 @@
-import { HOUR_MS, MIN_NOTIFICATION_LEAD_MS } from '@patiyol/shared'
+import { HOUR_MS, MIN_NOTIFICATION_LEAD_MS, NOTIFICATION_BUDGETS } from '@patiyol/shared'
 import { shallow } from 'zustand/vanilla/shallow'
 import { createSerialQueue } from '../../database/serial-queue'
 import type { NotificationRequest } from '../../platform/notifications'
@@ -18,40 +18,68 @@ const getSyncState = memoizeByContext(() => ({
   isColdStart: true,
 }))
 
-function isSameRequest(first: NotificationRequest, second: NotificationRequest): boolean {
+function isSameRequest(
+  first: NotificationRequest,
+  second: NotificationRequest | undefined
+): boolean {
   return (
+    second !== undefined &&
     COMPARED_FIELDS.every(field => first[field] === second[field]) &&
     shallow(first.data, second.data)
   )
 }
 
+/** Attempts every operation, so that one refusal does not drop the requests after it. */
+async function runOperations(operations: (() => Promise<void>)[]): Promise<void> {
+  const errors: unknown[] = []
+  for (const operation of operations)
+    await operation().catch((error: unknown) => errors.push(error))
+  if (errors.length > 0) throw errors[0]
+}
+
+/** Android requests whose time has passed, and which the OS may still deliver. */
+function getDelayedAlarms(
+  pendingRequests: NotificationRequest[],
+  nowMs: number
+): NotificationRequest[] {
+  return pendingRequests
+    .filter(({ timestampMs }) => timestampMs <= nowMs && nowMs - timestampMs < MAX_ANDROID_DELAY_MS)
+    .slice(0, NOTIFICATION_BUDGETS.android / 2)
+}
+
 async function applyNotificationPlan(context: ServiceContext): Promise<void> {
   const { notifications, clock, appInfo } = context.platform
-  if ((await notifications.getPermission()) !== 'granted') return
-  await configureNotifications(context)
+  const isGranted = (await notifications.getPermission()) === 'granted'
+  const pendingRequests = await notifications.listPending()
+  // Stale requests are cancelled even without permission: it can return while the app is closed.
+  if (!isGranted && pendingRequests.length === 0) return
+  if (isGranted) await configureNotifications(context)
 
   const state = getSyncState(context)
   const snapshot = readClock(clock)
-  const requests = await buildNotificationRequests(context, snapshot)
-  const unscheduledRequests = new Map(requests.map(request => [request.id, request]))
+  const delayedAlarms =
+    appInfo.os === 'android' ? getDelayedAlarms(pendingRequests, snapshot.nowMs) : []
+  const requests = await buildNotificationRequests(context, snapshot, delayedAlarms)
+
+  const retainedIds = new Set(requests.map(({ id }) => id))
+  const staleRequests = pendingRequests.filter(({ id }) => !retainedIds.has(id))
+  // A force-stop clears Android's alarms but not its pending list, so a cold start trusts neither.
+  const scheduledRequests = new Map(
+    state.isColdStart ? [] : pendingRequests.map(request => [request.id, request])
+  )
+  const missingRequests = requests.filter(
+    request => isGranted && !isSameRequest(request, scheduledRequests.get(request.id))
+  )
 
   // Cancelling first keeps the pending count within the OS limit throughout.
-  for (const pending of await notifications.listPending()) {
-    const request = unscheduledRequests.get(pending.id)
-    const delayMs = snapshot.nowMs - pending.timestampMs
-    const isDelayedAlarm =
-      appInfo.os === 'android' && delayMs >= 0 && delayMs < MAX_ANDROID_DELAY_MS
-    if (!request && !isDelayedAlarm) await notifications.cancelNotification(pending.id)
-    // A force-stop clears Android's alarms but not its pending list, so a cold start trusts neither.
-    if (request && !state.isColdStart && isSameRequest(request, pending))
-      unscheduledRequests.delete(pending.id)
-  }
-  for (const request of unscheduledRequests.values()) {
-    if (request.timestampMs - clock.getTimestampMs() >= MIN_NOTIFICATION_LEAD_MS) {
+  await runOperations([
+    ...staleRequests.map(request => () => notifications.cancelNotification(request.id)),
+    ...missingRequests.map(request => async () => {
+      if (request.timestampMs - clock.getTimestampMs() < MIN_NOTIFICATION_LEAD_MS) return
       await notifications.scheduleNotification(request)
-    }
-  }
-  state.isColdStart = false
+    }),
+  ])
+  if (isGranted) state.isColdStart = false
 }
 
 /** Makes the OS's pending notifications equal the plan. Calls are serialized and coalesced. */

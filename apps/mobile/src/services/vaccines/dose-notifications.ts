@@ -1,6 +1,7 @@
 import { addDays, getDaysBetween, type PlannedDose } from '@patiyol/shared'
 import type { i18n as I18n } from 'i18next'
 import { createFormatter } from '../../i18n/formatter'
+import type { NotificationContent } from '../../platform/notifications'
 import type { ClockSnapshot } from '../../store/clock-store'
 import type { ServiceContext } from '../context'
 import {
@@ -69,30 +70,24 @@ function createOverdueSummary(
 
   // Weeks count from the due date: counted from today, each sync would postpone the summary.
   const weekCount = Math.ceil(getDaysBetween(oldest.dueDate, today) / SUMMARY_INTERVAL_DAYS)
-  let date = addDays(oldest.dueDate, weekCount * SUMMARY_INTERVAL_DAYS)
-  if (getDeliveryTimestampMs(date, timeZone) <= nowMs) date = addDays(date, SUMMARY_INTERVAL_DAYS)
+  const firstDate = addDays(oldest.dueDate, weekCount * SUMMARY_INTERVAL_DAYS)
+  const dates = [firstDate]
+  if (getDeliveryTimestampMs(firstDate, timeZone) <= nowMs) dates.push(addDays(firstDate, SUMMARY_INTERVAL_DAYS))
 
-  return [
-    {
-      id: `overdue:${date}`,
-      timestampMs: getDeliveryTimestampMs(date, timeZone),
-      createContent() {
-        const names = overdueItems
-          .slice(0, MAX_SUMMARY_NAME_COUNT)
-          .map(({ schedule }) => `${schedule.pet.name}: ${getVaccineName(i18n.t, schedule.item)}`)
-          .join(', ')
-        const omittedCount = overdueItems.length - MAX_SUMMARY_NAME_COUNT
-        return {
-          title: i18n.t('notifications.overdue.title', { count: overdueItems.length }),
-          body:
-            omittedCount > 0
-              ? i18n.t('notifications.overdue.more', { names, omittedCount })
-              : names,
-          data: { url: getVaccineUrl(oldest.schedule) },
-        }
-      },
-    },
-  ]
+  function createContent(): NotificationContent {
+    const names = overdueItems
+      .slice(0, MAX_SUMMARY_NAME_COUNT)
+      .map(({ schedule }) => `${schedule.pet.name}: ${getVaccineName(i18n.t, schedule.item)}`)
+      .join(', ')
+    const omittedCount = overdueItems.length - MAX_SUMMARY_NAME_COUNT
+    return {
+      title: i18n.t('notifications.overdue.title', { count: overdueItems.length }),
+      body: omittedCount > 0 ? i18n.t('notifications.overdue.more', { names, omittedCount }) : names,
+      data: { url: getVaccineUrl(oldest.schedule) },
+    }
+  }
+
+  return dates.map(date => ({ id: `overdue:${date}`, timestampMs: getDeliveryTimestampMs(date, timeZone), createContent }))
 }
 
 /** Three notifications per planned dose, and one weekly summary while any dose is overdue. */

@@ -9,7 +9,7 @@ import {
   type ProtocolItem,
 } from '@patiyol/shared'
 import type { TFunction } from 'i18next'
-import type { VaccineItem } from '../../database/schema/vaccines'
+import type { VaccineDose, VaccineItem } from '../../database/schema/vaccines'
 import { getIntervalOverride, type VaccineSchedule } from './vaccine-schedule'
 
 export function getVaccineName(t: TFunction, { protocolKey, customName }: VaccineItem): string {
@@ -32,6 +32,22 @@ export function formatFrequency(t: TFunction, interval: DoseInterval | null): st
   return interval
     ? t(`vaccines.frequency.${interval.unit}`, { count: interval.count })
     : t('vaccines.frequency.once')
+}
+
+export function describeProtocolFrequency(
+  t: TFunction,
+  { key, juvenileIntervals, intervalMonths }: ProtocolItem
+): string {
+  if (juvenileIntervals) return t(`vaccines.items.${key}.note`)
+  return formatFrequency(
+    t,
+    intervalMonths === null ? null : { count: intervalMonths, unit: 'months' }
+  )
+}
+
+/** The vet and the batch number, or an empty string. */
+export function describeAdministration(t: TFunction, { vet, batch }: VaccineDose): string {
+  return [vet, batch && t('vaccines.dose.batch', { batch })].filter(Boolean).join(' · ')
 }
 
 /** "Required by law" or, for a custom vaccine, "Every 6 months". */
