@@ -31,7 +31,9 @@ export async function buildNotificationRequests(
 ): Promise<NotificationRequest[]> {
   const { database, i18n, platform, settingsStore } = context
   const pets = (await database.read(selectPets)).filter(pet => pet.archivedAt === null)
-  const candidates = (await Promise.all(SOURCES.map(source => source(context, { ...clock, pets })))).flat()
+  const candidates = (
+    await Promise.all(SOURCES.map(source => source(context, { ...clock, pets })))
+  ).flat()
   const retainedAlarms = delayedAlarms.filter(alarm => candidates.some(({ id }) => id === alarm.id))
   const plan = planNotifications(candidates, {
     nowMs: clock.nowMs,

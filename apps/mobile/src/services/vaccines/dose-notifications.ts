@@ -72,7 +72,8 @@ function createOverdueSummary(
   const weekCount = Math.ceil(getDaysBetween(oldest.dueDate, today) / SUMMARY_INTERVAL_DAYS)
   const firstDate = addDays(oldest.dueDate, weekCount * SUMMARY_INTERVAL_DAYS)
   const dates = [firstDate]
-  if (getDeliveryTimestampMs(firstDate, timeZone) <= nowMs) dates.push(addDays(firstDate, SUMMARY_INTERVAL_DAYS))
+  if (getDeliveryTimestampMs(firstDate, timeZone) <= nowMs)
+    dates.push(addDays(firstDate, SUMMARY_INTERVAL_DAYS))
 
   function createContent(): NotificationContent {
     const names = overdueItems
@@ -82,12 +83,17 @@ function createOverdueSummary(
     const omittedCount = overdueItems.length - MAX_SUMMARY_NAME_COUNT
     return {
       title: i18n.t('notifications.overdue.title', { count: overdueItems.length }),
-      body: omittedCount > 0 ? i18n.t('notifications.overdue.more', { names, omittedCount }) : names,
+      body:
+        omittedCount > 0 ? i18n.t('notifications.overdue.more', { names, omittedCount }) : names,
       data: { url: getVaccineUrl(oldest.schedule) },
     }
   }
 
-  return dates.map(date => ({ id: `overdue:${date}`, timestampMs: getDeliveryTimestampMs(date, timeZone), createContent }))
+  return dates.map(date => ({
+    id: `overdue:${date}`,
+    timestampMs: getDeliveryTimestampMs(date, timeZone),
+    createContent,
+  }))
 }
 
 /** Three notifications per planned dose, and one weekly summary while any dose is overdue. */
