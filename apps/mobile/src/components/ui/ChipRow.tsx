@@ -1,8 +1,8 @@
-import type { PropsWithChildren, ReactElement } from 'react'
-import { ScrollView } from 'react-native'
+import type { ReactElement, Ref } from 'react'
+import { ScrollView, type ScrollViewProps } from 'react-native'
 
 /** Scrolls to the screen's edges from inside a parent with 16 pt of horizontal padding. */
-export function ChipRow({ children }: PropsWithChildren): ReactElement {
+export function ChipRow(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   return (
     <ScrollView
       horizontal
@@ -10,8 +10,7 @@ export function ChipRow({ children }: PropsWithChildren): ReactElement {
       keyboardShouldPersistTaps="handled"
       className="-mx-4 shrink-0 grow-0"
       contentContainerClassName="items-center gap-2 px-4"
-    >
-      {children}
-    </ScrollView>
+      {...props}
+    />
   )
 }

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { PawTrail } from '../../components/onboarding/PawTrail'
+import { SplashAnimation } from '../../components/onboarding/SplashAnimation'
 import { ThemePicker } from '../../components/settings/ThemePicker'
 import { AppText } from '../../components/ui/AppText'
 import { Banner } from '../../components/ui/Banner'
@@ -18,15 +18,22 @@ import { useUpdateSettings } from '../../hooks/settings/use-settings'
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation()
   const { permission, requestPermission } = useNotificationPermission()
-  const { mutate: updateSettings } = useUpdateSettings()
+  const { mutateAsync: updateSettings } = useUpdateSettings()
+
+  // On a small screen the permission button can be scrolled out of view.
+  async function completeOnboarding(): Promise<void> {
+    try {
+      if (permission === 'undetermined') await requestPermission()
+    } finally {
+      await updateSettings({ isOnboarded: true })
+    }
+  }
+
   return (
     <Screen
       footer={
         <>
-          <Button
-            label={t('onboarding.continueAsGuest')}
-            onPress={() => updateSettings({ isOnboarded: true })}
-          />
+          <Button label={t('onboarding.continueAsGuest')} onPress={completeOnboarding} />
           <AppText variant="caption" color="on-surface-variant" className="text-center">
             {t('onboarding.privacy')}
           </AppText>
@@ -34,7 +41,7 @@ export function OnboardingScreen(): ReactElement {
       }
     >
       <View className="grow items-center justify-center gap-1 pt-6">
-        <PawTrail />
+        <SplashAnimation />
         <AppText variant="display" role="heading">
           {t('common.appName')}
         </AppText>
