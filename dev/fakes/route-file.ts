@@ -1,9 +1,9 @@
-import type { LocationFix } from '@patiyol/shared'
+import { getDistanceM, type LocationFix } from '@patiyol/shared'
 import { XMLParser, XMLValidator } from 'fast-xml-parser'
 import Papa from 'papaparse'
+import { WALKING_SPEED_MPS } from './routes'
 
 const DEFAULT_ACCURACY_M = 5
-const DEFAULT_FIX_INTERVAL_MS = 1000
 const ISO_TIME = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d/
 
 /** Header names, in lower case and without punctuation. */
@@ -86,8 +86,8 @@ function readCsvPoints(text: string): RoutePoint[] {
 
 function parseNumber(point: RoutePoint, field: Field, limit = Infinity): number {
   const text = point[field] ?? ''
-  const value = /^[+-]?\d*[.,]?\d+$/.test(text) ? Number(text.replace(',', '.')) : NaN
-  if (Math.abs(value) <= limit) return value
+  const value = /^[+-]?\d*[.,]?\d+(e[+-]?\d+)?$/i.test(text) ? Number(text.replace(',', '.')) : NaN
+  if (Number.isFinite(value) && Math.abs(value) <= limit) return value
   const range = limit === Infinity ? '' : ` from -${limit} to ${limit}`
   throw new Error(`${point.label}: ${field} must be a decimal number${range}, received "${text}"`)
 }
@@ -102,17 +102,26 @@ function parseTimestampMs({ label, time = '' }: RoutePoint): number {
   )
 }
 
-/** Reads GPX or CSV. In a file without times, the points are one second apart. */
+function assignWalkingTimes(fixes: LocationFix[]): LocationFix[] {
+  let distanceM = 0
+  return fixes.map((fix, index) => {
+    distanceM += getDistanceM(fixes[index - 1] ?? fix, fix)
+    return { ...fix, t: Math.round((1000 * distanceM) / WALKING_SPEED_MPS) }
+  })
+}
+
+/** Reads GPX or CSV. A file without times is given those of a steady walk. */
 export function parseRouteFile(text: string): LocationFix[] {
   const points = text.trimStart().startsWith('<') ? readGpxPoints(text.trim()) : readCsvPoints(text)
   if (points.length < 2)
     throw new Error(`a route needs at least 2 points, received ${points.length}`)
   const hasTimes = points.some(point => point.time)
-  return points.map((point, index) => ({
+  const fixes = points.map(point => ({
     lat: parseNumber(point, 'latitude', 90),
     lng: parseNumber(point, 'longitude', 180),
-    t: hasTimes ? parseTimestampMs(point) : index * DEFAULT_FIX_INTERVAL_MS,
+    t: hasTimes ? parseTimestampMs(point) : 0,
     accuracyM: point.accuracy ? parseNumber(point, 'accuracy') : DEFAULT_ACCURACY_M,
     speedMps: point.speed ? parseNumber(point, 'speed') : null,
   }))
+  return hasTimes ? fixes : assignWalkingTimes(fixes)
 }

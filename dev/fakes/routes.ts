@@ -9,7 +9,7 @@ import {
 export const DEFAULT_POSITION: Coordinates = { lat: 40.9833, lng: 29.0256 }
 
 const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE
-const WALKING_SPEED_MPS = 4 / 3
+export const WALKING_SPEED_MPS = 4 / 3
 
 type Waypoint = readonly [eastM: number, northM: number, stopDurationS?: number]
 
