@@ -1,0 +1,4 @@
+declare module '*.wav' {
+  const assetModule: number
+  export default assetModule
+}
