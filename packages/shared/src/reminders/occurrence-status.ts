@@ -27,10 +27,13 @@ function isStillDue(
   { rule, scheduledAt, timestampMs }: TimelineOccurrence,
   nextTimestampMs: number,
   { versions, entries }: ReminderHistory,
-  nowMs: number
+  { nowMs, today }: ReminderClock
 ): boolean {
-  if (versions.at(-1)?.isSuspended) return false
-  const gapMs = Math.min(nextTimestampMs - timestampMs, getCycleDayCount(rule) * DAY_MS)
+  const version = versions.at(-1)
+  if (!version || version.isSuspended) return false
+  if (version.fromDate <= today && scheduledAt < version.openFromAt) return false
+  const cycleDayCount = Math.min(getCycleDayCount(rule), getCycleDayCount(version.rule))
+  const gapMs = Math.min(nextTimestampMs - timestampMs, cycleDayCount * DAY_MS)
   // Past the midpoint, a late dose would be closer to the next dose than to its own time.
   if (!rule.isRolling) return nowMs < timestampMs + gapMs / 2
   return (
@@ -52,30 +55,29 @@ function getStatus(
   occurrence: TimelineOccurrence,
   nextTimestampMs: number,
   history: ReminderHistory,
-  nowMs: number
+  clock: ReminderClock
 ): OccurrenceStatus | null {
   if (occurrence.entry) return occurrence.entry.status
-  const waiver = history.versions.find(version => version.waivedAt === occurrence.scheduledAt)
-  if (waiver && !waiver.isSuspended) return null
   if (!isSuperseded(occurrence, history.entries)) {
-    if (occurrence.timestampMs > nowMs) return 'upcoming'
-    if (isStillDue(occurrence, nextTimestampMs, history, nowMs)) return 'due'
+    if (occurrence.timestampMs > clock.nowMs) return 'upcoming'
+    if (isStillDue(occurrence, nextTimestampMs, history, clock)) return 'due'
   }
-  return waiver ? null : 'missed'
+  const isWaived = history.versions.some(version => version.waivedTimes.includes(occurrence.scheduledAt))
+  return isWaived ? null : 'missed'
 }
 
 function* iterateTracked(
   history: ReminderHistory,
   fromDate: CalendarDate,
-  { nowMs, timeZone }: ReminderClock
+  clock: ReminderClock
 ): Generator<TrackedOccurrence> {
-  const timeline = iterateTimeline(history, fromDate, timeZone)
+  const timeline = iterateTimeline(history, fromDate, clock.timeZone)
   let current = timeline.next()
   while (!current.done) {
     const next = timeline.next()
     const { scheduledAt, timestampMs, entry } = current.value
     const nextTimestampMs = next.done ? Infinity : next.value.timestampMs
-    const status = getStatus(current.value, nextTimestampMs, history, nowMs)
+    const status = getStatus(current.value, nextTimestampMs, history, clock)
     if (status) yield { scheduledAt, timestampMs, entry, status }
     current = next
   }

@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate, type WallClockTime } from '../dates'
+import { addDays, toWallClockTime, type CalendarDate, type WallClockTime } from '../dates'
 import { toOccurrence, type Occurrence } from './expand-occurrences'
 import { findOpenOccurrence, type ReminderClock } from './occurrence-status'
 import { getDatePart, getRuleTimes, getTimePart } from './rule'
@@ -58,17 +58,20 @@ function planFirstDay(context: ChangeContext): { kept: Occurrence[]; upcoming: O
   }
 }
 
-function getWaivedAt(context: ChangeContext): WallClockTime | null {
-  const { history, rule, isSuspended, dueAt, today } = context
-  const currentVersion = history.versions.at(-1)
-  const isReplaced = currentVersion && currentVersion.fromDate >= today
-  const waivedAt = dueAt ?? (isReplaced ? currentVersion.waivedAt : null)
-  if (!waivedAt || isSuspended) return waivedAt
-  const isPostponed = rule.repeat !== 'daily' && waivedAt < getDatePart(rule.startAt)
-  return isPostponed ? waivedAt : null
+function planDueOccurrence(
+  context: ChangeContext
+): Pick<ScheduleVersion, 'waivedTimes' | 'openFromAt'> {
+  const { history, rule, isSuspended, dueAt, today, nowMs, timeZone } = context
+  const current = history.versions.at(-1)
+  const nowAt = toWallClockTime(nowMs, timeZone)
+  const openFromAt = current?.isSuspended ? current.openFromAt : (dueAt ?? nowAt)
+  const isPostponed = rule.repeat !== 'daily' && openFromAt < getDatePart(rule.startAt)
+  const waivedTimes = current && current.fromDate >= today ? [...current.waivedTimes] : []
+  if (dueAt && (isSuspended || isPostponed)) waivedTimes.push(dueAt)
+  return { waivedTimes, openFromAt: isPostponed ? nowAt : openFromAt }
 }
 
-function countPriorOccurrences(context: ChangeContext, waivedAt: WallClockTime | null): number {
+function countPriorOccurrences(context: ChangeContext, newWaivedTimes: WallClockTime[]): number {
   const { history, rule, today, nowMs, timeZone } = context
   const startDate = getDatePart(rule.startAt)
   if (!rule.count || startDate >= today) return 0
@@ -85,7 +88,7 @@ function countPriorOccurrences(context: ChangeContext, waivedAt: WallClockTime |
     firstVersion ? scheduledAt < `${creationDate}T${firstTime}` : timestampMs <= nowMs
   )
 
-  const waivedTimes = [waivedAt, ...history.versions.map(version => version.waivedAt)]
+  const waivedTimes = [...newWaivedTimes, ...history.versions.flatMap(version => version.waivedTimes)]
   const tracked = [
     ...takeThroughDate(iterateTimeline(history, startDate, timeZone), addDays(today, -1)),
   ].filter(({ entry, scheduledAt }) => entry || !waivedTimes.includes(scheduledAt))
@@ -125,13 +128,13 @@ export function applyScheduleChange<Entry extends LogEntry>(
   const dueAt = openOccurrence?.status === 'due' ? openOccurrence.scheduledAt : null
   const context = { ...clock, history, rule, isSuspended, dueAt }
 
-  const waivedAt = getWaivedAt(context)
+  const { waivedTimes, openFromAt } = planDueOccurrence(context)
   const { kept, upcoming } = planFirstDay(context)
   // Today's occurrences belong to an earlier course when the new one starts on a later day.
   const priorCount =
     getDatePart(rule.startAt) > clock.today
       ? 0 - kept.length
-      : countPriorOccurrences(context, waivedAt)
+      : countPriorOccurrences(context, waivedTimes)
   const upcomingCount = Math.max(0, (rule.count ?? Infinity) - priorCount - kept.length)
   const firstDayTimes = [...kept, ...upcoming.slice(0, upcomingCount)].map(occurrence =>
     getTimePart(occurrence.scheduledAt)
@@ -143,11 +146,13 @@ export function applyScheduleChange<Entry extends LogEntry>(
     isSuspended,
     firstDayTimes: [...new Set(firstDayTimes)].sort(),
     priorCount,
-    waivedAt,
+    waivedTimes,
+    openFromAt,
   }
-  return {
-    version,
-    versions: [...history.versions.filter(({ fromDate }) => fromDate < clock.today), version],
-    entries: moveEarlyEntries(context, history.entries),
-  }
+  const versions = [...history.versions.filter(({ fromDate }) => fromDate < clock.today), version]
+  const entries = moveEarlyEntries(context, history.entries)
+  // A dose that is due again after a short pause can be missed like any other.
+  const reopenedAt = findOpenOccurrence({ versions, entries }, clock)?.scheduledAt
+  version.waivedTimes = waivedTimes.filter(time => time !== reopenedAt)
+  return { version, versions, entries }
 }

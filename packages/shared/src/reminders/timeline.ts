@@ -18,10 +18,12 @@ export interface ScheduleVersion {
   isSuspended: boolean
   /** Replaces the rule on `fromDate`, a day that is shared with the previous schedule. */
   firstDayTimes: string[]
-  /** How much of `rule.count` was used before `fromDate`. */
+  /** `rule.count` used before `fromDate`, less any first-day times of an earlier course. */
   priorCount: number
-  /** The occurrence that was due when it was suspended or postponed. It is never missed. */
-  waivedAt: WallClockTime | null
+  /** Occurrences that were due when they were suspended or postponed. They are never missed. */
+  waivedTimes: WallClockTime[]
+  /** Earlier occurrences were logged, missed or postponed, so this version cannot make them due. */
+  openFromAt: WallClockTime
 }
 
 export interface LogEntry {

@@ -39,7 +39,8 @@ export const reminderSchedules = sqliteTable(
     isSuspended: integer('is_suspended', { mode: 'boolean' }).notNull(),
     firstDayTimes: text('first_day_times', { mode: 'json' }).$type<string[]>().notNull(),
     priorCount: integer('prior_count').notNull(),
-    waivedAt: text('waived_at'),
+    waivedTimes: text('waived_times', { mode: 'json' }).$type<WallClockTime[]>().notNull(),
+    openFromAt: text('open_from_at').notNull(),
   },
   table => [primaryKey({ columns: [table.reminderId, table.fromDate] })]
 )
