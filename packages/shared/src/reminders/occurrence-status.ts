@@ -62,7 +62,9 @@ function getStatus(
     if (occurrence.timestampMs > clock.nowMs) return 'upcoming'
     if (isStillDue(occurrence, nextTimestampMs, history, clock)) return 'due'
   }
-  const isWaived = history.versions.some(version => version.waivedTimes.includes(occurrence.scheduledAt))
+  const isWaived = history.versions.some(version =>
+    version.waivedTimes.includes(occurrence.scheduledAt)
+  )
   return isWaived ? null : 'missed'
 }
 

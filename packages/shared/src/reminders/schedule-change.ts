@@ -88,7 +88,10 @@ function countPriorOccurrences(context: ChangeContext, newWaivedTimes: WallClock
     firstVersion ? scheduledAt < `${creationDate}T${firstTime}` : timestampMs <= nowMs
   )
 
-  const waivedTimes = [...newWaivedTimes, ...history.versions.flatMap(version => version.waivedTimes)]
+  const waivedTimes = [
+    ...newWaivedTimes,
+    ...history.versions.flatMap(version => version.waivedTimes),
+  ]
   const tracked = [
     ...takeThroughDate(iterateTimeline(history, startDate, timeZone), addDays(today, -1)),
   ].filter(({ entry, scheduledAt }) => entry || !waivedTimes.includes(scheduledAt))

@@ -82,7 +82,8 @@ CREATE TABLE `reminder_schedules` (
 	`is_suspended` integer NOT NULL,
 	`first_day_times` text NOT NULL,
 	`prior_count` integer NOT NULL,
-	`waived_at` text,
+	`waived_times` text NOT NULL,
+	`open_from_at` text NOT NULL,
 	PRIMARY KEY(`reminder_id`, `from_date`),
 	FOREIGN KEY (`reminder_id`) REFERENCES `reminders`(`id`) ON UPDATE no action ON DELETE cascade
 );
