@@ -86,7 +86,7 @@ describe('parseClinicGeoJson', () => {
       [13, 52],
     ]
     const properties = {
-      'contact:phone': '0216 411 40 77 - 78',
+      'contact:phone': '0216 411 40 77 – 78',
       'addr:street': 'Moda Cd.',
       'addr:housenumber': 5,
       'addr:city': 'İstanbul',

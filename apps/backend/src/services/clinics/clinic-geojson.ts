@@ -65,7 +65,7 @@ function getCenter({ geometry: { coordinates } }: Feature): Coordinates {
 
 /** A tag can list several numbers, as in `0216 411 40 77 - 78`. */
 function findPhoneNumber(text: string): string | null {
-  const candidates = text.split(/[;,]/).flatMap(part => [part, ...part.split(/\s[-/]\s/)])
+  const candidates = text.split(/[;,]/).flatMap(part => [part, ...part.split(/\s[\p{Pd}/]\s/u)])
   return candidates.map(normalizePhoneNumber).find(Boolean) ?? null
 }
 

@@ -18,6 +18,8 @@ const CLOSED_STATE: OpeningState = { ...UNKNOWN_STATE, status: 'closed' }
 const parsedHoursCache = new Map<string, OpeningHours | null>()
 
 function parseOpeningHours(text: string, countryCode: string): OpeningHours | null {
+  // The library has no Turkish holidays, and would print an error on evaluating such a rule.
+  if (countryCode === 'tr' && /\b[PS]H\b/.test(text)) return null
   // Turkish writes "24/7" as "7/24" or "24 saat", which the parser would read as a date or a time.
   const value = /^(7\s*[/x]\s*24|24 saat)( açık)?$/i.test(text) ? '24/7' : text
   // Coordinates are withheld: the parser would compute sunrise in the server's time zone.
@@ -60,8 +62,7 @@ export function getOpeningState(schedule: ClinicSchedule, nowMs: number): Openin
     // The parser reads a Date's local fields, so they are set to the clinic's wall-clock time.
     return evaluateHours(hours, new Date(toWallClockTime(nowMs, timeZone)))
   } catch {
-    // A holiday rule parses, then fails for a country without holiday data, such as Türkiye. The
-    // library prints each failure, so the value is not evaluated again.
+    // Some values parse and then fail. The library prints each failure, so none is tried again.
     parsedHoursCache.set(key, null)
     return UNKNOWN_STATE
   }

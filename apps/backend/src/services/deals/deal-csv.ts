@@ -90,7 +90,8 @@ function findHeader(text: string): CsvRecord & { delimiter: string } {
 }
 
 function parseCell(field: DealField, text: string): unknown {
-  if (text) return DEAL_COLUMNS[field].parseCell(text)
+  // People type a dash for "none".
+  if (!/^\p{Pd}?$/u.test(text)) return DEAL_COLUMNS[field].parseCell(text)
   if (REQUIRED_DEAL_FIELDS.some(requiredField => requiredField === field)) {
     throw new InputError('is empty, but the column is required')
   }
@@ -126,12 +127,18 @@ function parseRecord(
 }
 
 function readDataRecords(text: string, header: CsvRecord & { delimiter: string }): CsvRecord[] {
+  const { delimiter } = header
   try {
-    return readRecords(text, { delimiter: header.delimiter }).filter(
+    const records = readRecords(text, { delimiter }).filter(
       // Sheets that were pasted together repeat the header.
       ({ lineNumber, cells }) =>
         lineNumber > header.lineNumber && cells.join() !== header.cells.join()
     )
+    // With relaxed quoting an unclosed quote would merge rows, so multi-line cells need strict CSV.
+    if (records.some(({ cells }) => cells.join().includes('\n'))) {
+      readRecords(text, { delimiter, relax_quotes: false, rtrim: true })
+    }
+    return records
   } catch (error) {
     if (!(error instanceof CsvError)) throw error
     throw new InputError(`row ${Number(error.records) + 1} is not valid CSV: ${error.message}`)
