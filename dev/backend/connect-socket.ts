@@ -16,6 +16,7 @@ export function connectSocket(url: string, cells: string[], token?: string): Pro
       socket.close()
       reject(error)
     })
+    socket.on('disconnect', reason => reject(new Error(reason)))
     socket.emit('rooms:set', cells, ({ ok }) =>
       ok ? resolve(socket) : reject(new Error(`cells were refused: ${cells.join()}`))
     )

@@ -248,7 +248,7 @@ describe('faults', () => {
         expect(await createGuest().getOutcome('GET /healthz')).toBe('503 service_unavailable')
       )
       expect(await user.getOutcome('POST /points', buildHazard())).toBe('503 service_unavailable')
-      await expect(user.recordEvents()).rejects.toThrow('service_unavailable')
+      await expect(user.recordEvents()).rejects.toThrow('transport close')
 
       events.length = 0
       await allowConnections(true)

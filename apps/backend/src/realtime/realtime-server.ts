@@ -89,14 +89,16 @@ export function createRealtimeServer(
 
   io.use(async (socket, next) => {
     const token: unknown = socket.handshake.auth.token
-    const rejectConnection = (code: ApiErrorCode): void => next(new Error(code))
     try {
       socket.data.identity = token && typeof token === 'string' ? await findIdentity(token) : null
     } catch (error) {
       logger.warn({ error }, 'socket authentication failed')
-      return rejectConnection('service_unavailable')
+      // A client retries a dropped transport with backoff, but never a refused handshake.
+      socket.conn.close()
+      return
     }
-    return token && !socket.data.identity ? rejectConnection('unauthenticated') : next()
+    if (token && !socket.data.identity) next(new Error('unauthenticated' satisfies ApiErrorCode))
+    else next()
   })
 
   io.on('connection', socket => {
