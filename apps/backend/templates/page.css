@@ -170,6 +170,9 @@ svg {
   overflow: visible;
 }
 @media (max-height: 600px) {
+  h1 {
+    font-size: 1.5rem;
+  }
   .hero svg {
     display: none;
   }
