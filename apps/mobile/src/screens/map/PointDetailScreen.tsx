@@ -3,41 +3,30 @@ import { useIsFocused } from '@react-navigation/native'
 import MapIcon from 'lucide-react-native/icons/map'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { PinMap } from '../../components/map/PinMap'
 import { PointDetails } from '../../components/map/PointDetails'
 import { OfflineBanner } from '../../components/server/OfflineBanner'
 import { ServerQueryContent } from '../../components/server/ServerQueryContent'
 import { IconButton } from '../../components/ui/IconButton'
 import { Screen } from '../../components/ui/Screen'
-import { createPinCircles, createPinMarker } from '../../hooks/map/map-markers'
 import { getPointAppearance, getPointTypeName } from '../../hooks/map/point-appearance'
 import { usePoint } from '../../hooks/map/use-point'
 import { useLiveCells } from '../../hooks/server/use-live-cells'
-import { usePlatform } from '../../hooks/use-service-context'
-import { usePalette, useThemeName } from '../../hooks/use-theme'
 import type { StackScreenProps } from '../../navigation/params'
-import { getRegionAround } from '../../services/map/map-region'
 
 const VIEW_MARGIN_M = 120
 
 function PointLocation({ point }: { point: SharedPoint }): ReactElement {
   const { t } = useTranslation()
-  const { MapView } = usePlatform().views
-  const palette = usePalette()
   const circle = point.kind === 'hazard' ? { radiusM: point.radiusM } : undefined
   const pin = { ...point, ...getPointAppearance(point), label: getPointTypeName(t, point), circle }
   return (
-    <View className="h-56 overflow-hidden rounded-card border border-divider">
-      <MapView
-        key={[point.geohash, circle?.radiusM].join()}
-        themeName={useThemeName()}
-        accessibilityLabel={t('map.position.label')}
-        isInteractive={false}
-        initialRegion={getRegionAround(point, (circle?.radiusM ?? 0) + VIEW_MARGIN_M)}
-        markers={[createPinMarker(pin, palette)]}
-        circles={createPinCircles([pin], palette)}
-      />
-    </View>
+    <PinMap
+      label={t('map.position.label')}
+      pins={[pin]}
+      center={point}
+      viewRadiusM={(circle?.radiusM ?? 0) + VIEW_MARGIN_M}
+    />
   )
 }
 
