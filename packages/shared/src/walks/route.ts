@@ -35,14 +35,22 @@ export function projectPosition(position: Coordinates, origin: Coordinates): Pla
   }
 }
 
-/** Douglas-Peucker simplification. A segment that stays within `toleranceM` of its start is dropped. */
+/** Douglas-Peucker simplification. */
+export function simplifyLine<Point extends PlanePoint>(
+  points: Point[],
+  tolerance: number
+): Point[] {
+  // simplify returns a subset of the objects that it is given.
+  return simplify(points, tolerance, true) as Point[]
+}
+
+/** A segment that stays within `toleranceM` of its start is dropped. */
 export function simplifyRoute(route: Route, toleranceM: number): Route {
   return route.flatMap(segment => {
     const [origin] = segment
     if (!origin || segment.every(point => getDistanceM(origin, point) <= toleranceM)) return []
     const vertices = segment.map(point => ({ ...projectPosition(point, origin), point }))
-    // simplify returns a subset of the objects that it is given.
-    return [(simplify(vertices, toleranceM, true) as typeof vertices).map(({ point }) => point)]
+    return [simplifyLine(vertices, toleranceM).map(({ point }) => point)]
   })
 }
 

@@ -1,5 +1,5 @@
 import type { GpsQuality } from '@patiyol/shared'
-import SignalLow from 'lucide-react-native/icons/signal-low'
+import LocateOff from 'lucide-react-native/icons/locate-off'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWalkAccess } from '../../hooks/walks/use-walk-access'
@@ -31,7 +31,7 @@ export function LiveWalkNotice({ walk, quality }: LiveWalkNoticeProps): ReactEle
   if (walk.unsavedEvents.length > 0)
     return <Banner tone="error" message={t('walks.storageFailure')} />
   if (quality === 'weak' && walk.session.status === 'recording') {
-    return <Banner tone="warning" icon={SignalLow} message={t('walks.weakSignal')} />
+    return <Banner tone="warning" icon={LocateOff} message={t('walks.weakSignal')} />
   }
   return null
 }

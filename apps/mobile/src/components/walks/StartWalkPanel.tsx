@@ -6,19 +6,17 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useWalkHazards } from '../../hooks/hazards/use-walk-hazards'
 import { useCurrentPosition } from '../../hooks/location/use-current-position'
-import { useClock } from '../../hooks/use-clock'
 import { useServiceContext } from '../../hooks/use-service-context'
 import { useWalkAccess } from '../../hooks/walks/use-walk-access'
 import { startWalk } from '../../services/walks/walk-actions'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
-import { AccessProblemBanner } from './AccessProblemBanner'
 import { GpsBadge } from './GpsBadge'
 
 function GpsReadiness(): ReactElement {
   const { t } = useTranslation()
   const { position } = useCurrentPosition({ isWatching: useIsFocused() })
-  const quality = getGpsQuality(position, useClock().nowMs)
+  const quality = getGpsQuality(position)
   // Stores the nearby hazards before the walk, while there may still be a connection.
   useWalkHazards(position)
   return (
@@ -35,7 +33,7 @@ export function StartWalkPanel({ petId }: { petId: string }): ReactElement {
   const { t } = useTranslation()
   const context = useServiceContext()
   const navigation = useNavigation()
-  const { access, problem, ensureAccess } = useWalkAccess()
+  const { access, ensureAccess } = useWalkAccess()
 
   async function handleStart(): Promise<void> {
     if (!(await ensureAccess())) return
@@ -51,7 +49,6 @@ export function StartWalkPanel({ petId }: { petId: string }): ReactElement {
           {t('walks.access.reason')}
         </AppText>
       )}
-      {problem && <AccessProblemBanner problem={problem} />}
       <Button
         size="large"
         icon={Play}

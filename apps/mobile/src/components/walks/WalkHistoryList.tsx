@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import { clsx } from 'clsx'
 import Footprints from 'lucide-react-native/icons/footprints'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import type { Walk } from '../../database/schema/walks'
@@ -77,7 +77,13 @@ function renderItem({ item: { week, walk } }: { item: HistoryItem }): ReactEleme
   return walk ? <WalkRow week={week} walk={walk} /> : <WeekHeader week={week} />
 }
 
-export function WalkHistoryList({ petId }: { petId: string }): ReactElement {
+interface WalkHistoryListProps {
+  petId: string
+  /** Scrolls with the list, so that it fits at any text size. */
+  notice: ReactNode
+}
+
+export function WalkHistoryList({ petId, notice }: WalkHistoryListProps): ReactElement {
   const { t } = useTranslation()
   const { query, loadNextPage } = useWalkHistory(petId)
   return (
@@ -85,6 +91,7 @@ export function WalkHistoryList({ petId }: { petId: string }): ReactElement {
       {({ days, weeks }) =>
         weeks.length === 0 ? (
           <ScrollView tabIndex={0} contentContainerClassName="grow px-4">
+            {notice}
             <EmptyState
               icon={Footprints}
               title={t('walks.history.emptyTitle')}
@@ -97,7 +104,12 @@ export function WalkHistoryList({ petId }: { petId: string }): ReactElement {
             renderItem={renderItem}
             keyExtractor={({ week, walk }) => walk?.id ?? week.date}
             getItemType={({ walk }) => (walk ? 'walk' : 'week')}
-            ListHeaderComponent={<WalkChart days={days} />}
+            ListHeaderComponent={
+              <View className="gap-3">
+                {notice}
+                <WalkChart days={days} />
+              </View>
+            }
             contentContainerStyle={CONTENT_STYLE}
             maintainVisibleContentPosition={{ disabled: true }}
             onEndReached={loadNextPage}

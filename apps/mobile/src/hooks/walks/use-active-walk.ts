@@ -1,11 +1,8 @@
 import { getActiveDurationMs, getWalkTotals, type WalkTotals } from '@patiyol/shared'
 import { useNavigation } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useState, useSyncExternalStore, useCallback } from 'react'
-import {
-  getWalkRecorder,
-  loadActiveWalk,
-  type ActiveWalk,
-} from '../../services/walks/walk-recorder'
+import { loadActiveWalk } from '../../services/walks/walk-actions'
+import { getWalkRecorder, type ActiveWalk } from '../../services/walks/walk-recorder'
 import { useSetting } from '../settings/use-settings'
 import { useErrorHandler } from '../use-error-handler'
 import { usePlatform, useServiceContext } from '../use-service-context'

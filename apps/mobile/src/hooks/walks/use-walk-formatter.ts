@@ -23,8 +23,11 @@ export function useWalkFormatter(): WalkFormatter {
     formatDistance: distanceM => formatWalkDistance(formatter, distanceM),
     formatDuration(durationS) {
       const minuteCount = Math.round(durationS / 60)
-      const values = { hours: Math.floor(minuteCount / 60), minutes: minuteCount % 60 }
-      return t(values.hours > 0 ? 'walks.duration.hours' : 'walks.duration.minutes', values)
+      const [hours, minutes] = [Math.floor(minuteCount / 60), minuteCount % 60]
+      const minuteText = t('walks.duration.minutes', { minutes })
+      if (hours === 0) return minuteText
+      const hourText = t('walks.duration.hours', { hours })
+      return minutes === 0 ? hourText : `${hourText} ${minuteText}`
     },
     formatTime: timestampMs => toWallClockTime(timestampMs, timeZone).slice(11),
     formatDayTime: timestampMs =>

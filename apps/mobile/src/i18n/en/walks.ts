@@ -86,7 +86,7 @@ export const walks = {
     evening: 'Evening walk',
     night: 'Night walk',
   },
-  duration: { minutes: '{{minutes}} min', hours: '{{hours}} h {{minutes}} min' },
+  duration: { minutes: '{{minutes}} min', hours: '{{hours}} h' },
   history: {
     chartTitle: 'Last 7 days',
     walkCount_one: '{{count}} walk',

@@ -89,7 +89,7 @@ export const walks: Translation<typeof source> = {
     evening: 'Akşam yürüyüşü',
     night: 'Gece yürüyüşü',
   },
-  duration: { minutes: '{{minutes}} dk', hours: '{{hours}} sa {{minutes}} dk' },
+  duration: { minutes: '{{minutes}} dk', hours: '{{hours}} sa' },
   history: {
     chartTitle: 'Son 7 gün',
     walkCount_one: '{{count}} yürüyüş',

@@ -90,11 +90,6 @@ function StoryEditor({ walk }: { walk: WalkWithRoute }): ReactElement {
         />
       }
     >
-      <View className="min-h-64 grow">
-        <QueryContent query={cardQuery}>
-          {file => <StoryPreview file={file} label={previewLabel} />}
-        </QueryContent>
-      </View>
       <ListCard>
         <ToggleRow
           title={t('walks.story.hideEnds')}
@@ -103,6 +98,11 @@ function StoryEditor({ walk }: { walk: WalkWithRoute }): ReactElement {
           onChange={setAreEndsHidden}
         />
       </ListCard>
+      <View className="min-h-64 grow">
+        <QueryContent query={cardQuery}>
+          {file => <StoryPreview file={file} label={previewLabel} />}
+        </QueryContent>
+      </View>
     </Screen>
   )
 }

@@ -17,6 +17,13 @@ import {
   storeEvents,
 } from './walk-recorder'
 
+/** The first call recovers an unfinished walk, or stops a location task that has none. */
+export async function loadActiveWalk(context: ServiceContext): Promise<ActiveWalk | null> {
+  const { store, updateWalk } = getWalkRecorder(context)
+  await updateWalk(async walk => walk)
+  return store.getState().walk ?? null
+}
+
 /** Does nothing while another walk is active. */
 export function startWalk(context: ServiceContext, petId: string): Promise<void> {
   const { platform, database } = context

@@ -10,8 +10,7 @@ import { selectWalkEvents } from '../../database/repositories/active-walks'
 import { selectWalk } from '../../database/repositories/walks'
 import { deletePet } from '../pets/delete-pet'
 import { updateSettings } from '../settings/settings'
-import { discardWalk, recordWalkAction, saveWalk, startWalk } from './walk-actions'
-import { loadActiveWalk } from './walk-recorder'
+import { discardWalk, loadActiveWalk, recordWalkAction, saveWalk, startWalk } from './walk-actions'
 
 afterEach(disposeFakePlatforms)
 

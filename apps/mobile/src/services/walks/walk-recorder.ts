@@ -131,10 +131,3 @@ export const getWalkRecorder = memoizeByContext((context): WalkRecorder => {
   })
   return { store, updateWalk }
 })
-
-/** The first call recovers an unfinished walk, or stops a location task that has none. */
-export async function loadActiveWalk(context: ServiceContext): Promise<ActiveWalk | null> {
-  const { store, updateWalk } = getWalkRecorder(context)
-  await updateWalk(async walk => walk)
-  return store.getState().walk ?? null
-}

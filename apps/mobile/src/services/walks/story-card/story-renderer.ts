@@ -1,3 +1,4 @@
+import { simplifyLine } from '@patiyol/shared'
 import { FilterMode, ImageFormat, MipmapMode, Skia, type SkImage } from '@shopify/react-native-skia'
 import { PALETTES } from '../../../theme/colors'
 import { createStoryCanvas, type StoryCanvas } from './story-canvas'
@@ -10,15 +11,18 @@ const CONTENT_WIDTH = STORY_WIDTH_PX - 2 * MARGIN
 const PHOTO_HEIGHT = 1400
 /** Story viewers put their own controls over the top and bottom edges. */
 const BRAND_TOP = 190
+/** Detail finer than the line's width reads as a ragged edge. */
+const ROUTE_TOLERANCE = 4
+const ROUTE_CORNER_RADIUS = 20
 
-/** In a 100 × 100 box centred on the origin. */
+/** The Patiyol mark, a paw with a road, in a 100 × 100 box centred on the origin. */
 const PAW_PAD_PATH =
-  'M0-4C10-4 15 4 20 11 25 17 31 21 31 30 31 39 24 43 17 43 10 43 7 40 0 40-7 40-10 43-17 43-24 43-31 39-31 30-31 21-25 17-20 11-15 4-10-4 0-4Z'
+  'M0-9C17-9 19 5 28 14 33 19 37 24 37 31 37 45 24 51 12 47 15 38 19 30 15 24 11 17 1 11 0 6 0 3 2 1 6-1-2 0-8 3-7 9-6 14 0 17-1 22-3 29-14 35-18 48-29 49-37 42-37 31-37 24-33 19-28 14-19 5-17-9 0-9Z'
 const PAW_TOES = [
-  { x: -36, y: -4, rotation: -26 },
-  { x: -14, y: -28, rotation: -10 },
-  { x: 14, y: -28, rotation: 10 },
-  { x: 36, y: -4, rotation: 26 },
+  { x: -39, y: -7, rotation: -26 },
+  { x: -15, y: -33, rotation: -10 },
+  { x: 15, y: -33, rotation: 10 },
+  { x: 39, y: -7, rotation: 26 },
 ]
 const BACKDROP_PAWS = [
   { x: 60, y: 1130, rotation: 42 },
@@ -74,7 +78,7 @@ function drawBrand(story: StoryCanvas, brandName: string): void {
   const rect = { x: MARGIN, y: BRAND_TOP, width: text.getLongestLine() + 132, height: 2 * radius }
   canvas.drawRRect(Skia.RRectXY(rect, radius, radius), story.createFill(light.background))
   canvas.drawCircle(center.x, center.y, 35, story.createFill(light.primary))
-  drawPaw(story, { ...center, size: 42, rotation: 0, color: light['on-primary'] })
+  drawPaw(story, { ...center, size: 48, rotation: 0, color: light.background })
   text.paint(canvas, MARGIN + 98, center.y - text.getHeight() / 2)
 }
 
@@ -84,12 +88,15 @@ function drawRoute(
   box: Box,
   strokes: { color: string; width: number }[]
 ): void {
-  const paths = fitRouteToBox(routeLines, box).map(line =>
-    story.registerResource(Skia.Path.Polygon(line, false))
-  )
+  const lines = fitRouteToBox(routeLines, box).map(line => simplifyLine(line, ROUTE_TOLERANCE))
+  const paths = lines.map(line => story.registerResource(Skia.Path.Polygon(line, false)))
+  const ends = [lines[0]?.[0], lines.at(-1)?.at(-1)].filter(point => point !== undefined)
   for (const { color, width } of strokes) {
     const paint = story.createStroke(color, width)
+    paint.setPathEffect(Skia.PathEffect.MakeCorner(ROUTE_CORNER_RADIUS))
     for (const path of paths) story.canvas.drawPath(path, paint)
+    for (const { x, y } of ends)
+      story.canvas.drawCircle(x, y, width / 2 + 10, story.createFill(color))
   }
 }
 
