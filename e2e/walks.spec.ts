@@ -44,7 +44,7 @@ async function measureRouteOutline(card: sharp.Sharp) {
 test('acceptance 7: a 1.2 km walk of 15 minutes gives its summary and a 1080 × 1920 story card', async ({
   launchApp,
 }) => {
-  const { page, device } = await launchApp({
+  const { page, device, reloadApp } = await launchApp({
     pets: [{}],
     isClockHeld: true,
     locationAccess: 'undetermined',
@@ -72,6 +72,8 @@ test('acceptance 7: a 1.2 km walk of 15 minutes gives its summary and a 1080 × 
 
   await getButton(page, 'Close').click()
   await expect(page.getByRole('button', { name: /1\.20 km · 15 min/ })).toBeVisible()
+  await reloadApp()
+  await expect(page.getByRole('button', { name: /Last walk 1\.20 km/ })).toBeVisible()
 })
 
 test('a reload in mid-walk loses no fix and no pin', async ({ launchApp }) => {

@@ -13,12 +13,14 @@ export function LastWalkCard({ pet }: { pet: Pet }): ReactElement {
   const { formatDayTime, formatDistance } = useWalkFormatter()
   const { data: walk, isSuccess } = useLastWalkQuery(pet.id)
   const emptyValue = isSuccess ? t('walks.lastWalk.none') : '–'
+  // A no-break space keeps the card's height while the query runs.
+  const emptyCaption = isSuccess ? t('walks.lastWalk.invitation') : '\u00A0'
   return (
     <StatCard
       icon={Footprints}
       label={t('walks.lastWalk.label')}
       value={walk ? formatDistance(walk.distanceM) : emptyValue}
-      caption={walk ? formatDayTime(walk.startedAt) : t('walks.lastWalk.invitation')}
+      caption={walk ? formatDayTime(walk.startedAt) : emptyCaption}
       onPress={() =>
         walk
           ? navigation.navigate('WalkDetail', { walkId: walk.id })

@@ -15,6 +15,7 @@ import {
   startTracking,
   stopTracking,
   storeEvents,
+  type ActiveWalk,
 } from './walk-recorder'
 
 /** The first call recovers an unfinished walk, or stops a location task that has none. */
