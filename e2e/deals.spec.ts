@@ -58,6 +58,8 @@ test('an imported deal is found, copied, saved, rated, shown offline and then en
     await getButton(page, 'Show all deals').click()
     await expect(getCodes(page)).toHaveCount(3)
 
+    await getButton(page, 'City: All cities').click()
+    await page.getByRole('radio', { name: 'İstanbul' }).click()
     await getButton(page, 'Search deals').click()
     await page.getByRole('textbox').fill('isik kopek')
     await expect(getCodes(page)).toHaveText(['TIRAS150'])
@@ -119,6 +121,8 @@ test('an imported deal is found, copied, saved, rated, shown offline and then en
     await expect(getText(page, 'This deal has ended')).toBeVisible()
     await expect(getText(page, 'TIRAS150')).toHaveCount(0)
     await device.openDeepLink('patiyol://deals')
+    await expect(getButton(page, 'City: İstanbul')).toBeVisible()
+    await getButton(page, 'Show all deals').click()
     await expect(getCodes(page)).toHaveText(['KONTROL10'])
     await expect(getText(page, 'You’re offline')).toBeVisible()
     await getButton(page, 'Saved deals').click()

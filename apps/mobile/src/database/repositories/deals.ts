@@ -21,13 +21,6 @@ export async function replaceDealCatalog(
   await db.insert(dealCatalogs).values(catalog)
 }
 
-export async function updateDealCatalogTime(
-  db: DatabaseExecutor,
-  fetchedAtMs: number
-): Promise<void> {
-  await db.update(dealCatalogs).set({ fetchedAtMs })
-}
-
 /** Most recently saved first. */
 export function selectSavedDeals(db: DatabaseExecutor): Promise<SavedDeal[]> {
   return db.select().from(savedDeals).orderBy(desc(savedDeals.savedAt))

@@ -12,6 +12,7 @@ import { IconButton } from '../../components/ui/IconButton'
 import { Screen } from '../../components/ui/Screen'
 import { TextField } from '../../components/ui/TextField'
 import { useDealCatalog } from '../../hooks/deals/use-deal-catalog'
+import { useSetting, useUpdateSettings } from '../../hooks/settings/use-settings'
 import type { TabScreenProps } from '../../navigation/params'
 
 const MAX_QUERY_LENGTH = 100
@@ -19,7 +20,8 @@ const MAX_QUERY_LENGTH = 100
 export function DealsScreen({ navigation }: TabScreenProps<'Deals'>): ReactElement {
   const { t } = useTranslation()
   const catalogQuery = useDealCatalog()
-  const [city, setCity] = useState<string | null>(null)
+  const city = useSetting('dealCity')
+  const { mutate: updateSettings } = useUpdateSettings()
   const [category, setCategory] = useState<DealCategory | null>(null)
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null)
@@ -29,7 +31,7 @@ export function DealsScreen({ navigation }: TabScreenProps<'Deals'>): ReactEleme
   function clearFilters(): void {
     setCategory(null)
     setSearchText(null)
-    setCity(null)
+    updateSettings({ dealCity: null })
   }
 
   return (
@@ -75,7 +77,7 @@ export function DealsScreen({ navigation }: TabScreenProps<'Deals'>): ReactEleme
             deals={deals}
             catalogQuery={catalogQuery}
             filters={{ category, city, query }}
-            onCityChange={setCity}
+            onCityChange={dealCity => updateSettings({ dealCity })}
             onClearFilters={clearFilters}
           />
         )}

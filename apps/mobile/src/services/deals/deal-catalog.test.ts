@@ -1,4 +1,3 @@
-import { HOUR_MS } from '@patiyol/shared'
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest'
 import { startTestBackend } from '../../../../../dev/backend/start-test-backend'
 import { disposeFakePlatforms } from '../../../../../dev/fakes/node/fake-platform'
@@ -56,16 +55,14 @@ afterAll(() => backend.stop())
 describe('refreshDealCatalog', () => {
   it('keeps the cached list on a 304, after a relaunch too, and replaces it after a change', async () => {
     const { directory } = (await launchWithCatalog()).platform
-    const { context, platform } = await createSeededPlatform({ directory })
+    const { context } = await createSeededPlatform({ directory })
     const request = vi.spyOn(getApiClient(context), 'requestIfChanged')
-    platform.controls.advanceClock(HOUR_MS)
+    const write = vi.spyOn(context.database, 'write')
 
     await refreshDealCatalog(context)
     expect(request).toHaveLastResolvedWith(null)
-    expect(getCatalog(context)).toMatchObject({
-      fetchedAtMs: NOW_MS + HOUR_MS,
-      deals: [{ code: 'MAMA3' }],
-    })
+    expect(write).not.toHaveBeenCalled()
+    expect(getCatalog(context).deals).toMatchObject([{ code: 'MAMA3' }])
 
     await importDeal('2027-04-01')
     await refreshDealCatalog(context)

@@ -1,11 +1,7 @@
 import type { DealFeedback } from '@patiyol/shared'
 import { createStore } from 'zustand/vanilla'
 import { fetchDealsIfChanged, sendDealFeedback } from '../../api/deals'
-import {
-  replaceDealCatalog,
-  selectDealCatalog,
-  updateDealCatalogTime,
-} from '../../database/repositories/deals'
+import { replaceDealCatalog, selectDealCatalog } from '../../database/repositories/deals'
 import type { DealCatalog } from '../../database/schema/deals'
 import { createSerialQueue } from '../../database/serial-queue'
 import { getApiClient } from '../account/session'
@@ -34,39 +30,34 @@ export const loadDealCatalog = memoizeByContext(async context => {
   getDealCatalogStore(context).setState({ catalog })
 })
 
-async function revalidateCatalog(context: ServiceContext): Promise<DealCatalog> {
+async function revalidateCatalog(context: ServiceContext): Promise<void> {
   const { database, platform } = context
+  await loadDealCatalog(context)
   const store = getDealCatalogStore(context)
   const cachedCatalog = store.getState().catalog
   const appVersion = platform.appInfo.version
   // The schema of another version may have stripped fields that this one reads.
   const etag = cachedCatalog?.appVersion === appVersion ? cachedCatalog.etag : null
   const response = await fetchDealsIfChanged(getApiClient(context), etag)
+  // Saved deals from a restored backup can be older than an unchanged list.
+  if (!response) return reconcileSavedDeals(context, cachedCatalog?.deals ?? [])
+
   const catalog = {
     appVersion,
     fetchedAtMs: platform.clock.getTimestampMs(),
-    etag: response ? response.etag : etag,
-    deals: response?.data.items ?? cachedCatalog?.deals ?? [],
+    etag: response.etag,
+    deals: response.data.items,
   }
-
   // The list shows at once. Its ETag waits for the commit, or a 304 would hide a failed write.
   store.setState({ catalog: { ...catalog, etag: null } })
-  await database.write(
-    db =>
-      response ? replaceDealCatalog(db, catalog) : updateDealCatalogTime(db, catalog.fetchedAtMs),
-    { isSilent: true }
-  )
+  await reconcileSavedDeals(context, catalog.deals)
+  await database.write(db => replaceDealCatalog(db, catalog), { isSilent: true })
   store.setState({ catalog })
-  return catalog
 }
 
 /** Downloads the list if it has changed, and updates the saved deals from it. Calls are serialized. */
 export function refreshDealCatalog(context: ServiceContext): Promise<void> {
-  return getRefreshQueue(context)(async () => {
-    await loadDealCatalog(context)
-    const { deals } = await revalidateCatalog(context)
-    await reconcileSavedDeals(context, deals)
-  })
+  return getRefreshQueue(context)(() => revalidateCatalog(context))
 }
 
 /** Shows the deal's new figures ahead of the next refresh. */
