@@ -137,7 +137,7 @@ describe('location', () => {
     const handleLocationFixes = jest.fn()
     backgroundTasks.defineTasks({ handleLocationFixes, handlePeriodicRefresh: jest.fn() })
     const [, runTask] = jest.mocked(defineTask).mock.calls[0]
-    const coords = { latitude: 41, longitude: 29, accuracy: 5, speed: isIos ? -1 : 0 }
+    const coords = { latitude: 41, longitude: 29, accuracy: 5, speed: -1 }
     await runTask({ error: { code: 0, message: 'kCLErrorLocationUnknown' } })
     await runTask({ data: { locations: [{ coords, timestamp: 1000.4 }] } })
     expect(handleLocationFixes.mock.calls).toEqual([

@@ -1,6 +1,5 @@
 import type { LocationFix } from '@patiyol/shared'
 import * as Location from 'expo-location'
-import { Platform } from 'react-native'
 import { PALETTES } from '../../theme/colors'
 import type { LocationAccess, LocationProvider } from '../location'
 import { resolveOrNull } from './resolve-or-null'
@@ -18,14 +17,13 @@ const UPDATE_OPTIONS = {
 
 export function toLocationFix({ coords, timestamp }: Location.LocationObject): LocationFix {
   const speedMps = coords.speed ?? -1
-  // An unknown speed is -1 on iOS and 0 on Android.
-  const isSpeedKnown = Platform.OS === 'ios' ? speedMps >= 0 : speedMps > 0
   return {
     lat: coords.latitude,
     lng: coords.longitude,
     t: Math.round(timestamp),
     accuracyM: coords.accuracy ?? 0,
-    speedMps: isSpeedKnown ? speedMps : null,
+    // An unknown speed is -1 on iOS. Android reports 0 for it and at rest, which the reducer handles.
+    speedMps: speedMps >= 0 ? speedMps : null,
   }
 }
 
