@@ -3,11 +3,14 @@ import ScanQrCode from 'lucide-react-native/icons/scan-qr-code'
 import Stethoscope from 'lucide-react-native/icons/stethoscope'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useCurrentPosition } from '../../hooks/location/use-current-position'
+import { NearbyLostPetsButton } from '../lost/NearbyLostPetsButton'
 import { IconButton } from '../ui/IconButton'
 
 export function CommunityMapActions(): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const { position } = useCurrentPosition()
   return (
     <>
       <IconButton
@@ -21,6 +24,7 @@ export function CommunityMapActions(): ReactElement {
         label={t('tags.scanner.title')}
         onPress={() => navigation.navigate('TagScanner')}
       />
+      {position && <NearbyLostPetsButton position={position} />}
     </>
   )
 }

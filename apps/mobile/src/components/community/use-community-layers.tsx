@@ -20,10 +20,7 @@ export function useCommunityLayers(viewport: MapViewport): MapExtension {
     fetchStrays,
     { requiresSignIn: true }
   ).data?.response.items
-  const alerts = useVisibleLostAlerts(
-    position ?? region,
-    isFocused && visibleLayers.includes('lost')
-  )
+  const alerts = useVisibleLostAlerts(position ?? region, isFocused)
   const { pins: clinicPins, overlay } = useClinicLayer(viewport)
 
   const pins = useMemo(

@@ -2,6 +2,7 @@ export const lost = {
   title: 'Lost alert',
   summary: 'Alerts people within 5 km',
   pinLabel: 'Lost pet: {{name}}',
+  nearby: 'Lost pets nearby',
   missing: 'Missing',
   reported: 'reported {{age}}',
   until: 'On the map until {{date}}',

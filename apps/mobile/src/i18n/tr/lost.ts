@@ -5,6 +5,7 @@ export const lost: Translation<typeof source> = {
   title: 'Kayıp ilanı',
   summary: '5 km içindekilere haber verir',
   pinLabel: 'Kayıp: {{name}}',
+  nearby: 'Yakındaki kayıplar',
   missing: 'Aranıyor',
   reported: '{{age}} bildirildi',
   until: '{{date}} tarihine kadar haritada',

@@ -1,8 +1,9 @@
-import { formatPhoneNumber, saveTagSchema } from '@patiyol/shared'
+import { formatPhoneNumber, normalizePhoneNumber, saveTagSchema } from '@patiyol/shared'
 import Eye from 'lucide-react-native/icons/eye'
 import type { ReactElement } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
 import { OfflineBanner } from '../../components/server/OfflineBanner'
 import { AppText } from '../../components/ui/AppText'
 import { Banner } from '../../components/ui/Banner'
@@ -26,7 +27,10 @@ export function TagFormScreen({ navigation, route }: StackScreenProps<'TagForm'>
   const petName = pet?.name ?? tag?.petName ?? ''
   const contactPhone = pet?.contactPhone ?? tag?.contactPhone
   const mutation = useSaveTag()
-  const form = useZodForm(saveTagSchema, {
+  const schema = saveTagSchema.extend({
+    contactPhone: z.string().refine(normalizePhoneNumber, t('common.validation.phone')),
+  })
+  const form = useZodForm(schema, {
     petId,
     petName,
     contactPhone: contactPhone ? formatPhoneNumber(contactPhone) : '',

@@ -1,0 +1,42 @@
+import type { Page } from '@playwright/test'
+import pg from 'pg'
+import sharp from 'sharp'
+import type { AppDriver } from './app-driver'
+import type { TestBackend } from './backend'
+import { expect } from './fixtures'
+
+/** Ignores the screens below the front one, which stay mounted. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true })
+}
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click()
+}
+
+export async function createPhotoFile(background: string) {
+  const image = sharp({ create: { width: 2000, height: 1000, channels: 3, background } })
+  return {
+    name: `${background}.jpg`,
+    mimeType: 'image/jpeg',
+    buffer: await image.jpeg().toBuffer(),
+  }
+}
+
+export async function waitForDevices(backend: TestBackend, deviceCount: number) {
+  const pool = new pg.Pool({ connectionString: backend.databaseUrl })
+  try {
+    await expect.poll(async () => (await pool.query('TABLE devices')).rowCount).toBe(deviceCount)
+  } finally {
+    await pool.end()
+  }
+}
+
+/** Waits for the only push that the backend sends to `app`, and returns a function that taps it. */
+export async function waitForPush(backend: TestBackend, app: AppDriver) {
+  const { pushToken } = await app.device.getState()
+  const listPushes = () => backend.pushSender.messages.filter(({ token }) => token === pushToken)
+  await expect.poll(listPushes).toHaveLength(1)
+  const { payload } = listPushes()[0]!
+  return { text: `${payload.title} ${payload.body}`, tapPush: () => app.device.tapPush(payload) }
+}
