@@ -43,7 +43,7 @@ async function addSampleItems(
         givenOffsets.map(offset => ({
           itemId: id,
           givenDate: addDays(today, offset),
-          vet: 'Örnek Veteriner Kliniği',
+          vet: 'Örnek Klinik',
           batch: `A${4000 + offset}`,
           isBooster,
         }))

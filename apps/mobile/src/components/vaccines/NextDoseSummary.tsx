@@ -1,4 +1,5 @@
 import type { PlannedDose } from '@patiyol/shared'
+import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -26,6 +27,7 @@ export function NextDoseSummary({
 }): ReactElement {
   const { t } = useTranslation()
   const { formatDate, formatShortDate } = useFormatter()
+  const navigation = useNavigation()
   const today = useToday()
   const { dueDate, notBeforeDate, reason } = dose
   const invalidText = describeInvalidDose(t, schedule, dose)
@@ -57,10 +59,22 @@ export function NextDoseSummary({
       {invalidText ? (
         <Banner tone="warning" message={t('vaccines.dose.tooEarly')} detail={invalidText} />
       ) : null}
-      {restartText ? <Banner tone="warning" message={restartText} /> : null}
+      {restartText ? (
+        <Banner tone="warning" message={restartText} detail={t('vaccines.detail.restartDetail')} />
+      ) : null}
       {dependsOnAge && schedule.pet.isBirthDateEstimated && (
         <Banner tone="neutral" message={t('vaccines.detail.estimatedAge')} />
       )}
+      {schedule.pet.birthDate === null &&
+        schedule.protocolItem?.category === 'vaccine' &&
+        !schedule.isSeriesComplete && (
+          <Banner
+            tone="neutral"
+            message={t('vaccines.detail.unknownAge')}
+            detail={t('vaccines.detail.unknownAgeDetail')}
+            onPress={() => navigation.navigate('PetForm', { petId: schedule.pet.id })}
+          />
+        )}
     </Card>
   )
 }

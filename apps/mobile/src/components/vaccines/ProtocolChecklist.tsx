@@ -2,14 +2,12 @@ import type { ProtocolItem, ProtocolKey } from '@patiyol/shared'
 import type { ReactElement } from 'react'
 import { useController, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import type { ProtocolFormValues } from '../../services/vaccines/protocol-form'
+import { isEssentialItem, type ProtocolFormValues } from '../../services/vaccines/protocol-form'
 import { ListCard } from '../ui/ListCard'
 import { ListRow } from '../ui/ListRow'
 import { Section } from '../ui/Section'
 import { ToggleRow } from '../ui/ToggleRow'
 import { getVaccineIcon } from './vaccine-appearance'
-
-const ESSENTIAL_LABELS: ProtocolItem['label'][] = ['core', 'coreWhenYoung', 'legal']
 
 interface ProtocolChecklistProps {
   control: Control<ProtocolFormValues>
@@ -30,7 +28,8 @@ export function ProtocolChecklist({
   return (
     <Section title={title}>
       <ListCard>
-        {items.map(({ key, label }) => {
+        {items.map(item => {
+          const { key, label } = item
           const content = { icon: getVaccineIcon(key), title: t(`vaccines.items.${key}.name`) }
           return appliedKeys.includes(key) ? (
             <ListRow
@@ -44,7 +43,7 @@ export function ProtocolChecklist({
               key={key}
               {...content}
               role="checkbox"
-              tone={ESSENTIAL_LABELS.includes(label) ? 'primary' : 'neutral'}
+              tone={isEssentialItem(item) ? 'primary' : 'neutral'}
               subtitle={t(`vaccines.labels.${label}`)}
               isChecked={value.includes(key)}
               onChange={isChecked =>

@@ -36,7 +36,7 @@ export function VaccineActions({
   return (
     <ListCard>
       <DueDateRow schedule={schedule} />
-      {item.dueDateOverride !== null && (
+      {schedule.plannedDoses[0]?.reason.kind === 'override' && (
         <ListRow
           icon={CalendarX}
           tone="neutral"

@@ -1,8 +1,10 @@
 import { getDaysBetween } from '@patiyol/shared'
 import { useNavigation } from '@react-navigation/native'
+import type { LucideIcon } from 'lucide-react-native'
 import BookOpen from 'lucide-react-native/icons/book-open'
 import Check from 'lucide-react-native/icons/check'
 import Pause from 'lucide-react-native/icons/pause'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Pet } from '../../database/schema/pets'
@@ -11,6 +13,7 @@ import { useFormatter } from '../../hooks/use-formatter'
 import { getBookletSchedules } from '../../services/vaccines/booklet-form'
 import { needsAttention, type VaccineSchedule } from '../../services/vaccines/vaccine-schedule'
 import { getItemLabel, getVaccineName } from '../../services/vaccines/vaccine-text'
+import type { Tone } from '../../theme/colors'
 import { AppText } from '../ui/AppText'
 import { Banner } from '../ui/Banner'
 import { ListCard } from '../ui/ListCard'
@@ -24,31 +27,38 @@ import { VaccineRow } from './VaccineRow'
 /** A repeating item's last dose stays under Done this long; History keeps it afterwards. */
 const RECENT_DOSE_DAYS = 7
 
+interface LastDoseBadge {
+  status: 'done' | 'invalid' | 'stopped'
+  tone: Tone
+  icon: LucideIcon
+}
+
+function getLastDoseBadge({ history, inactiveReason }: VaccineSchedule): LastDoseBadge | null {
+  if (inactiveReason === 'stopped') return { status: 'stopped', tone: 'neutral', icon: Pause }
+  if (inactiveReason) return null
+  return history.at(-1)?.evaluation.invalidReason
+    ? { status: 'invalid', tone: 'warning', icon: TriangleAlert }
+    : { status: 'done', tone: 'success', icon: Check }
+}
+
 function LastDoseRow({ schedule }: { schedule: VaccineSchedule }): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { formatDate } = useFormatter()
-  const { item, history, inactiveReason } = schedule
+  const { item, history } = schedule
+  const badge = getLastDoseBadge(schedule)
   const lastDate = history.at(-1)?.dose.givenDate
   return (
     <ListRow
       icon={getVaccineIcon(item.protocolKey)}
-      tone={inactiveReason ? 'neutral' : 'success'}
+      tone={badge?.tone ?? 'neutral'}
       title={getVaccineName(t, item)}
       subtitle={
         lastDate
           ? t('vaccines.dose.lastGiven', { date: formatDate(lastDate) })
           : getItemLabel(t, schedule)
       }
-      trailing={
-        inactiveReason ? (
-          inactiveReason === 'stopped' && (
-            <StatusBadge tone="neutral" icon={Pause} label={t('vaccines.status.stopped')} />
-          )
-        ) : (
-          <StatusBadge tone="success" icon={Check} label={t('vaccines.status.done')} />
-        )
-      }
+      trailing={badge && <StatusBadge {...badge} label={t(`vaccines.status.${badge.status}`)} />}
       onPress={() => navigation.navigate('VaccineDetail', { itemId: item.id })}
     />
   )

@@ -82,7 +82,7 @@ export const vaccines = {
     TVHB: 'the Turkish schedule',
     WSAVA: 'WSAVA 2024 guidelines and product labels',
     regulation: 'Turkish rabies regulation',
-    productLabel: 'product labels',
+    general: 'a general guide; confirm it with your vet',
     practice: 'common veterinary practice',
     owner: 'you or your vet',
   },
@@ -187,6 +187,9 @@ export const vaccines = {
     showEarlier: 'Show earlier doses',
     about: 'What it’s for',
     adjust: 'If your vet says otherwise',
+    restartDetail: 'If it was given in time, mark it done with that date.',
+    unknownAge: 'With no age on record, this is the adult schedule',
+    unknownAgeDetail: 'Under 6 months old? Add an estimated age.',
     estimatedAge: 'The age is an estimate, so check this date with your vet.',
     inactive: {
       stopped: 'Stopped. Nothing is due and no reminders are sent.',

@@ -16,6 +16,7 @@ import { usePlatform } from '../../hooks/use-service-context'
 import type { StackScreenProps } from '../../navigation/params'
 import {
   createProtocolFormSchema,
+  getDefaultProtocolKeys,
   getEstimatedBirthDate,
 } from '../../services/vaccines/protocol-form'
 import { applyProtocol } from '../../services/vaccines/vaccine-items'
@@ -41,9 +42,7 @@ function ProtocolForm({
   const items = PROTOCOLS[pet.species]
   const appliedKeys = schedules.map(({ item }) => item.protocolKey)
   const { control, handleSubmit } = useZodForm(createProtocolFormSchema(t, hasBirthDate), {
-    protocolKeys: items
-      .filter(item => item.isPreselected && !appliedKeys.includes(item.key))
-      .map(item => item.key),
+    protocolKeys: getDefaultProtocolKeys(items, appliedKeys),
     ageGroup: null,
     ageCount: '',
     ageUnit: 'weeks',

@@ -1,4 +1,10 @@
-import { parseDecimal, PROTOCOL_KEYS, type CalendarDate } from '@patiyol/shared'
+import {
+  parseDecimal,
+  PROTOCOL_KEYS,
+  type CalendarDate,
+  type ProtocolItem,
+  type ProtocolKey,
+} from '@patiyol/shared'
 import type { TFunction } from 'i18next'
 import { z } from 'zod'
 import { estimateBirthDate } from '../pets/pet-age'
@@ -15,6 +21,22 @@ const fieldsSchema = z.object({
 })
 
 export type ProtocolFormValues = z.infer<typeof fieldsSchema>
+
+export function isEssentialItem({ label }: ProtocolItem): boolean {
+  return label === 'core' || label === 'legal'
+}
+
+/** Once items have been applied, the optional ones that the owner left out stay unselected. */
+export function getDefaultProtocolKeys(
+  items: readonly ProtocolItem[],
+  appliedKeys: readonly (ProtocolKey | null)[]
+): ProtocolKey[] {
+  const remainingItems = items.filter(item => !appliedKeys.includes(item.key))
+  const isFirstApplication = remainingItems.length === items.length
+  return remainingItems
+    .filter(item => (isFirstApplication ? item.isPreselected : isEssentialItem(item)))
+    .map(item => item.key)
+}
 
 /** Without a birth date the forecast uses the adult series, so the age group must be answered. */
 export function createProtocolFormSchema(t: TFunction, hasBirthDate: boolean): typeof fieldsSchema {

@@ -119,7 +119,7 @@ export function describeDueReason(
 function getProtocolSource(t: TFunction, { standard, label, category }: ProtocolItem): string {
   if (label === 'legal') return t('vaccines.sources.regulation')
   if (standard) return t(`vaccines.sources.${standard}`)
-  return t(category === 'vaccine' ? 'vaccines.sources.productLabel' : 'vaccines.sources.practice')
+  return t(category === 'parasite' ? 'vaccines.sources.practice' : 'vaccines.sources.general')
 }
 
 /** Whose rule produced a due date. */

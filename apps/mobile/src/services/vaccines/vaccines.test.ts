@@ -1,4 +1,4 @@
-import type { ProtocolKey } from '@patiyol/shared'
+import { PROTOCOLS, type ProtocolKey } from '@patiyol/shared'
 import { afterEach, describe, expect, test } from 'vitest'
 import { disposeFakePlatforms } from '../../../../../dev/fakes/node/fake-platform'
 import { createSeededPlatform } from '../../../../../dev/fakes/node/seeded-platform'
@@ -7,7 +7,11 @@ import { selectLatestVet } from '../../database/repositories/vaccine-doses'
 import { savePet, setPetArchived, type PetInput } from '../pets/save-pet'
 import { createBookletFormSchema, EMPTY_BOOKLET_ENTRY, toBookletDoses } from './booklet-form'
 import { deleteDose, editDose, endSeries, recordDoses, type DoseInput } from './dose-records'
-import { createProtocolFormSchema, getEstimatedBirthDate } from './protocol-form'
+import {
+  createProtocolFormSchema,
+  getDefaultProtocolKeys,
+  getEstimatedBirthDate,
+} from './protocol-form'
 import { createVaccineFormSchema, toVaccineFormValues } from './vaccine-form'
 import { applyProtocol, editVaccineItem } from './vaccine-items'
 import { loadVaccineRecord } from './vaccine-record'
@@ -61,6 +65,11 @@ test('applying a protocol twice adds nothing twice and keeps the overrides', asy
     ...items.slice(1),
     { protocolKey: 'leptospira' },
   ])
+})
+
+test('reopening a protocol does not reselect the optional items that were left out', () => {
+  expect(getDefaultProtocolKeys(PROTOCOLS.dog, [null])).toHaveLength(5)
+  expect(getDefaultProtocolKeys(PROTOCOLS.dog, ['rabies'])).toEqual(['dhppi'])
 })
 
 test('without a birth date the age group is required, and an estimate selects the puppy series', async () => {
