@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react'
 import { useWatch, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import {
   AGE_GROUPS,
   YOUNG_AGE_UNITS,
   type ProtocolFormValues,
 } from '../../services/vaccines/protocol-form'
 import { Card } from '../ui/Card'
-import { FormChoiceField, FormTextField } from '../ui/FormFields'
+import { FormChoiceField } from '../ui/FormFields'
+import { FormQuantityField } from '../ui/FormQuantityField'
 
 interface AgeGroupQuestionProps {
   control: Control<ProtocolFormValues>
@@ -32,22 +32,15 @@ export function AgeGroupQuestion({ control, petName }: AgeGroupQuestionProps): R
         }))}
       />
       {ageGroup === 'young' && (
-        <View className="flex-row flex-wrap gap-3">
-          <FormTextField
-            control={control}
-            name="ageCount"
-            label={t('pets.fields.estimate')}
-            inputMode="decimal"
-            className="grow basis-24"
-          />
-          <FormChoiceField
-            control={control}
-            name="ageUnit"
-            label={t('pets.fields.ageUnit')}
-            options={YOUNG_AGE_UNITS.map(value => ({ value, label: t(`pets.ageUnits.${value}`) }))}
-            className="grow basis-36"
-          />
-        </View>
+        <FormQuantityField
+          control={control}
+          count={{ name: 'ageCount', label: t('pets.fields.estimate'), inputMode: 'decimal' }}
+          unit={{
+            name: 'ageUnit',
+            label: t('pets.fields.ageUnit'),
+            options: YOUNG_AGE_UNITS.map(value => ({ value, label: t(`pets.ageUnits.${value}`) })),
+          }}
+        />
       )}
     </Card>
   )

@@ -2,10 +2,10 @@ import { BOOSTER_WEEK_OPTIONS, DOSE_INTERVAL_UNITS, type ProtocolItem } from '@p
 import type { ReactElement } from 'react'
 import { useWatch, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { REPEAT_MODES, type VaccineFormValues } from '../../services/vaccines/vaccine-form'
 import { describeProtocolFrequency } from '../../services/vaccines/vaccine-text'
-import { FormChoiceField, FormTextField } from '../ui/FormFields'
+import { FormChoiceField } from '../ui/FormFields'
+import { FormQuantityField } from '../ui/FormQuantityField'
 
 interface IntervalFieldsProps {
   control: Control<VaccineFormValues>
@@ -37,25 +37,22 @@ export function IntervalFields({ control, protocolItem }: IntervalFieldsProps): 
         }))}
       />
       {hasInterval && (
-        <View className="flex-row flex-wrap gap-3">
-          <FormTextField
-            control={control}
-            name="intervalCount"
-            label={t('vaccines.form.intervalCount')}
-            inputMode="numeric"
-            className="grow basis-20"
-          />
-          <FormChoiceField
-            control={control}
-            name="intervalUnit"
-            label={t('vaccines.form.intervalUnit')}
-            options={DOSE_INTERVAL_UNITS.map(value => ({
+        <FormQuantityField
+          control={control}
+          count={{
+            name: 'intervalCount',
+            label: t('vaccines.form.intervalCount'),
+            inputMode: 'numeric',
+          }}
+          unit={{
+            name: 'intervalUnit',
+            label: t('vaccines.form.intervalUnit'),
+            options: DOSE_INTERVAL_UNITS.map(value => ({
               value,
               label: t(`vaccines.form.units.${value}`),
-            }))}
-            className="grow basis-64"
-          />
-        </View>
+            })),
+          }}
+        />
       )}
     </>
   )
