@@ -163,7 +163,7 @@ test('an offline guest is warned once on a walk, and sends a draft afterwards', 
   await publishPoint(backend, [20, 0], { kind: 'hazard', hazardType: 'pesticide' })
   await getButton(page, /^Pesticide spraying.*tap to send/).click()
   await getButton(page, 'Send report').click()
-  await expect(getVisibleText(page, 'already reported 20 m from your pin')).toBeVisible()
+  await expect(getVisibleText(page, 'already reported within 30 m of your pin')).toBeVisible()
   await getButton(page, 'Yes, confirm it').click()
   await expect(getVisibleText(page, 'Hazards you passed')).toBeVisible()
   await expect(getVisibleText(page, 'Unsent reports')).toBeHidden()

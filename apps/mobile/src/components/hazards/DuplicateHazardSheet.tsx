@@ -1,3 +1,4 @@
+import { DUPLICATE_HAZARD_DISTANCE_M } from '@patiyol/shared'
 import Check from 'lucide-react-native/icons/check'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -18,7 +19,7 @@ export function DuplicateHazardSheet({ hazard, isOpen, onAnswer }: DuplicateProm
   return (
     <Sheet title={t('hazards.duplicate.title')} isOpen={isOpen} onClose={() => onAnswer('cancel')}>
       <AppText color="on-surface-variant">
-        {t('hazards.duplicate.message', { distance: formatDistance(hazard.distanceM) })}
+        {t('hazards.duplicate.message', { distance: formatDistance(DUPLICATE_HAZARD_DISTANCE_M) })}
       </AppText>
       <ListCard>
         <ListRow

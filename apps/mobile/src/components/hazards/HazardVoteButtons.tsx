@@ -34,7 +34,7 @@ export function HazardVoteButtons({ hazardId, isSecondary }: HazardVoteButtonsPr
   }
 
   const buttonProps = {
-    className: 'grow basis-32',
+    className: 'grow basis-28',
     size: isSecondary ? 'small' : 'medium',
     haptic: 'selection',
     isDisabled: !isOnline || isPending,

@@ -30,8 +30,10 @@ export function PointDetails({ point, onRemoved }: PointDetailsProps): ReactElem
   const facts = [
     position &&
       t('map.point.distance', { distance: formatDistance(getDistanceM(position, point)) }),
-    t(point.kind === 'hazard' ? 'hazards.reported' : 'map.point.added', { age }),
-  ]
+    // A bowl's age would be mistaken for the age of its status.
+    point.kind !== 'bowl' &&
+      t(point.kind === 'hazard' ? 'hazards.reported' : 'map.point.added', { age }),
+  ].filter(Boolean)
   return (
     <View className="gap-3">
       <View className="-mr-2 flex-row items-center">
@@ -40,9 +42,11 @@ export function PointDetails({ point, onRemoved }: PointDetailsProps): ReactElem
           <AppText variant="heading" role="heading" aria-level={2}>
             {typeName}
           </AppText>
-          <AppText variant="small" color="on-surface-variant">
-            {facts.filter(Boolean).join(' · ')}
-          </AppText>
+          {facts.length > 0 && (
+            <AppText variant="small" color="on-surface-variant">
+              {facts.join(' · ')}
+            </AppText>
+          )}
         </View>
         <PointMenu point={point} onRemoved={onRemoved} />
       </View>

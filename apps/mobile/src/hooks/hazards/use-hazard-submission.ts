@@ -1,6 +1,5 @@
 import type { Hazard } from '@patiyol/shared'
 import { useState } from 'react'
-import type { WithDistance } from '../../services/hazards/hazard-proximity'
 import { findDuplicateHazard, sendHazardReport } from '../../services/hazards/hazard-reports'
 import { saveHazardDraft } from '../../services/hazards/hazard-drafts'
 import { isConnectionError } from '../../api/api-error'
@@ -15,7 +14,7 @@ type DuplicateAnswer = 'confirm' | 'create' | 'cancel'
 export type SubmissionOutcome = 'reported' | 'confirmed' | 'edited' | 'drafted'
 
 export interface DuplicatePrompt {
-  hazard: WithDistance<Hazard>
+  hazard: Hazard
   isOpen: boolean
   onAnswer: (answer: DuplicateAnswer) => void
 }

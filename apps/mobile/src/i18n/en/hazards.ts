@@ -56,7 +56,7 @@ export const hazards = {
   duplicate: {
     title: 'Is this the same one?',
     message:
-      'This was already reported {{distance}} from your pin. Confirming it keeps the warning on the map for 7 more days.',
+      'This was already reported within {{distance}} of your pin. Confirming it keeps the warning on the map for 7 more days.',
     confirm: 'Yes, confirm it',
     create: 'No, send a new report',
   },

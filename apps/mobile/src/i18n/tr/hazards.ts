@@ -55,7 +55,7 @@ export const hazards: Translation<typeof source> = {
   duplicate: {
     title: 'Gördüğün bu mu?',
     message:
-      'İşaretlediğin yere {{distance}} uzaklıkta aynı türden bir bildirim var. Doğrularsan uyarı 7 gün daha haritada kalır.',
+      'İşaretlediğin yerin {{distance}} çevresinde aynı türden bir bildirim var. Doğrularsan uyarı 7 gün daha haritada kalır.',
     confirm: 'Evet, doğrula',
     create: 'Hayır, ayrıca bildir',
   },

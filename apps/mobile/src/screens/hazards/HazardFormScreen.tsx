@@ -107,12 +107,10 @@ export function HazardFormScreen({
         <FormChoiceField
           control={control}
           name="hazardType"
-          variant="chips"
           label={t('hazards.form.type')}
           options={HAZARD_TYPES.map(value => ({
             value,
             label: t(`hazards.types.${value}`),
-            icon: HAZARD_ICONS[value],
           }))}
         />
         <PointPositionField icon={HAZARD_ICONS[hazardType]} tone="error" radiusM={radiusM} />

@@ -14,14 +14,14 @@ import { recordError } from '../crash-reports'
 import type { HazardFormOutput } from '../map/point-form'
 import { savePoint } from '../map/save-point'
 import { removeHazardDraft } from './hazard-drafts'
-import { sortByDistance, type WithDistance } from './hazard-proximity'
+import { sortByDistance } from './hazard-proximity'
 import { muteHazardForCurrentWalk } from './walk-hazards'
 
 /** The nearest other hazard of the same type within 30 m. */
 export async function findDuplicateHazard(
   context: ServiceContext,
   { id, hazardType, position }: HazardFormOutput
-): Promise<WithDistance<Hazard> | null> {
+): Promise<Hazard | null> {
   const cells = getQueryCells(getCircleBoundingBox(position, DUPLICATE_HAZARD_DISTANCE_M))
   const items = cells ? (await fetchPoints(getApiClient(context), cells)).items : []
   // The report is already listed when only the response to an earlier attempt was lost.

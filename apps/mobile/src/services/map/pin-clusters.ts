@@ -20,14 +20,17 @@ const MAX_LISTED_PIN_COUNT = 50
 /** Markers just outside the view are mounted too, so that they do not appear late in a short pan. */
 const OVERSCAN_SCALE = 1.2
 
+type ClusterLevel = Supercluster<{ pin: MapPin }, { hasHazard: boolean }>
+
 export interface PinIndex {
-  clusters: Supercluster<{ pin: MapPin }, { hasHazard: boolean }>
+  getLevel(zoom: number): ClusterLevel
   unclusteredPins: MapPin[]
   circlePins: MapPin[]
 }
 
 export interface PinCluster extends Coordinates {
   id: number
+  zoom: number
   pinCount: number
   hasHazard: boolean
 }
@@ -37,27 +40,32 @@ interface PinLayout {
   clusters: PinCluster[]
 }
 
-export function createPinIndex(pins: readonly MapPin[]): PinIndex {
-  const clusters: PinIndex['clusters'] = new Supercluster({
+function clusterPins(pins: readonly MapPin[], zoom: number): ClusterLevel {
+  const level: ClusterLevel = new Supercluster({
     radius: CLUSTER_RADIUS_PX,
     extent: TILE_SIZE_PX,
-    maxZoom: MAX_ZOOM,
+    minZoom: zoom,
+    maxZoom: zoom,
     map: ({ pin }) => ({ hasHazard: pin.layer === 'hazard' }),
     reduce(cluster, member) {
       cluster.hasHazard ||= member.hasHazard
     },
   })
-  clusters.load(
-    pins
-      .filter(pin => pin.layer !== 'lost')
-      .map(pin => ({
-        type: 'Feature',
-        properties: { pin },
-        geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] },
-      }))
+  return level.load(
+    pins.map(pin => ({
+      type: 'Feature',
+      properties: { pin },
+      geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] },
+    }))
   )
+}
+
+/** Each live update replaces the index, so a zoom level is clustered only when it is shown. */
+export function createPinIndex(pins: readonly MapPin[]): PinIndex {
+  const clusteredPins = pins.filter(pin => pin.layer !== 'lost')
+  const levels: ClusterLevel[] = []
   return {
-    clusters,
+    getLevel: zoom => (levels[zoom] ??= clusterPins(clusteredPins, zoom)),
     unclusteredPins: pins.filter(pin => pin.layer === 'lost'),
     circlePins: pins.filter(pin => pin.circle),
   }
@@ -75,10 +83,13 @@ export function getPinLayout(index: PinIndex, region: MapRegion, widthPx: number
     clusters: [],
   }
 
-  let zoom = Math.min(Math.floor(getZoom(region, widthPx) + EARLY_SPLIT_ZOOM), MAX_ZOOM)
-  let features = index.clusters.getClusters([west, south, east, north], zoom)
+  let zoom = Math.max(
+    0,
+    Math.min(Math.floor(getZoom(region, widthPx) + EARLY_SPLIT_ZOOM), MAX_ZOOM)
+  )
+  let features = index.getLevel(zoom).getClusters([west, south, east, north], zoom)
   while (zoom > 0 && layout.pins.length + features.length > MAX_LAYOUT_MARKER_COUNT)
-    features = index.clusters.getClusters([west, south, east, north], --zoom)
+    features = index.getLevel(--zoom).getClusters([west, south, east, north], zoom)
 
   for (const { properties, geometry } of features) {
     const [lng = 0, lat = 0] = geometry.coordinates
@@ -86,6 +97,7 @@ export function getPinLayout(index: PinIndex, region: MapRegion, widthPx: number
     else
       layout.clusters.push({
         id: properties.cluster_id,
+        zoom,
         lat,
         lng,
         pinCount: properties.point_count,
@@ -119,14 +131,22 @@ export function getCirclePins(index: PinIndex, region: MapRegion, widthPx: numbe
 
 /** The view in which `cluster` splits or, when no zoom splits it, its pins with hazards first. */
 export function expandCluster(
-  { clusters }: PinIndex,
-  { id, lat, lng }: PinCluster,
+  index: PinIndex,
+  { id, zoom: clusterZoom, lat, lng }: PinCluster,
   region: MapRegion,
   widthPx: number
 ): { region: MapRegion } | { pins: MapPin[] } {
-  const zoom = clusters.getClusterExpansionZoom(id)
+  const pins = index
+    .getLevel(clusterZoom)
+    .getLeaves(id, Infinity)
+    .map(leaf => leaf.properties.pin)
+  let zoom = clusterZoom + 1
+  while (
+    zoom <= MAX_ZOOM &&
+    clusterPins(pins, zoom).getClusters([-180, -90, 180, 90], zoom).length === 1
+  )
+    zoom++
   if (zoom > MAX_ZOOM) {
-    const pins = clusters.getLeaves(id, Infinity).map(leaf => leaf.properties.pin)
     pins.sort(
       (first, second) => Number(second.layer === 'hazard') - Number(first.layer === 'hazard')
     )
