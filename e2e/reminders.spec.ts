@@ -99,6 +99,7 @@ test('the detail screen backdates, refills, edits, pauses and deletes', async ({
   await expect(getVisibleText(page, '22 in stock')).toBeVisible()
   await getButton(page, 'Refill: Thyroid pill').click()
   await page.getByLabel('How many did you add?').fill('30')
+  await expectAccessible(page)
   await getButton(page, 'Add to supply').click()
   await expect(getVisibleText(page, '52 in stock')).toBeVisible()
 

@@ -35,6 +35,7 @@ export async function addReminderWithHistory(
   const clock = { ...platform.clock, getTimestampMs: () => createdAtMs }
   const reminderId = await saveReminder({ ...context, platform: { ...platform, clock } }, input)
 
+  const commonFields = { reminderId, amount: input.amount ?? null, deductedQuantity: 0 }
   const entries = expandOccurrences(
     { ...input.rule, endAt: today },
     { afterTimestampMs: createdAtMs, limit: Infinity, timeZone }
@@ -43,7 +44,7 @@ export async function addReminderWithHistory(
     const actualTimestampMs = timestampMs + ((index * 12) % MAX_DELAY_MINUTES) * MINUTE_MS
     if (status === 'missed' || actualTimestampMs > nowMs) return []
     const actualAt = toWallClockTime(actualTimestampMs, timeZone)
-    return [{ reminderId, scheduledAt, status, actualAt, actualTimestampMs, deductedQuantity: 0 }]
+    return [{ ...commonFields, scheduledAt, status, actualAt, actualTimestampMs }]
   })
   await database.write(async db => {
     while (entries.length > 0) await insertLogEntries(db, entries.splice(0, INSERT_BATCH_SIZE))

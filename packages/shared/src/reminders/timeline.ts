@@ -32,6 +32,8 @@ export interface LogEntry {
   /** In the time zone in which it was logged. */
   actualAt: WallClockTime
   actualTimestampMs: number
+  /** The reminder's amount when this was logged. A later change of dose leaves it. */
+  amount?: string | null
 }
 
 export interface ReminderHistory {

@@ -142,7 +142,7 @@ export function OccurrenceSheet({ selection, onOpenReminder }: OccurrenceSheetPr
     <Sheet
       isOpen={isOpen}
       onClose={closeSheet}
-      title={item ? formatReminderTitle(item.reminder) : ''}
+      title={item ? formatReminderTitle(item.reminder, item.occurrence.entry) : ''}
     >
       {item && <OccurrenceEditor key={openCount} item={item} onDone={closeSheet} />}
       {item && onOpenReminder && (

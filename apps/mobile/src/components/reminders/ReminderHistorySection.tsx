@@ -151,6 +151,7 @@ export function ReminderHistorySection({
               key={occurrence.scheduledAt}
               item={{ reminder, occurrence }}
               title={formatDayTime(occurrence.scheduledAt, today)}
+              details={occurrence.entry?.amount ? [occurrence.entry.amount] : []}
               hasQuickAction={false}
               onPress={onSelect}
             />

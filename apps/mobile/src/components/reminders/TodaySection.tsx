@@ -66,7 +66,7 @@ export function TodaySection(): ReactElement {
               <OccurrenceRow
                 key={`${item.reminder.id}/${item.occurrence.scheduledAt}`}
                 item={item}
-                title={formatReminderTitle(item.reminder)}
+                title={formatReminderTitle(item.reminder, item.occurrence.entry)}
                 details={getDetails(item)}
                 hasQuickAction={item.isNext}
                 onPress={occurrenceSelection.openSheet}

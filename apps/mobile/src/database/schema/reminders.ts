@@ -56,6 +56,7 @@ export const reminderLogEntries = sqliteTable(
     status: text('status', { enum: ['given', 'skipped'] }).notNull(),
     actualAt: text('actual_at').notNull(),
     actualTimestampMs: integer('actual_timestamp_ms').notNull(),
+    amount: text('amount'),
     /** What this entry took from the supply, and what removing it returns. */
     deductedQuantity: real('deducted_quantity').notNull().default(0),
   },

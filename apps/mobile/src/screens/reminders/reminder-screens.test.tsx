@@ -30,6 +30,29 @@ test('a medicine takes a title and Save, and a failed save keeps the form', asyn
   )
 })
 
+test('a twice-daily course of 5 doses with 4 pills rings 5 times and asks for a refill', async () => {
+  const { controls } = (await renderApp({ pets: [{}] })).platform
+  await pressButton(/No reminders today/)
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Antibiotic')
+  await pressButton('Add a time')
+  fireEvent(await screen.findByTestId('date-time-picker'), 'confirm', '21:00')
+  fireEvent.press(screen.getByText('Track supply'))
+  fireEvent.changeText(await screen.findByLabelText('Left now'), '4')
+  await pressButton('Ends: Never')
+  fireEvent.press(await screen.findByText('After a number of times'))
+  fireEvent.changeText(await screen.findByLabelText('Number of times in all'), '5')
+  await screen.findByText('Every day at 09:00 and 21:00, 5 times in all')
+  await pressButton('Save reminder')
+
+  expect(await screen.findByText('Zeytin · 3 days left')).toBeOnTheScreen()
+  await waitFor(() =>
+    expect(controls.listPendingNotifications().map(request => request.title).sort()).toEqual([
+      ...Array(5).fill('Zeytin: Antibiotic'),
+      'Zeytin: time to refill Antibiotic',
+    ])
+  )
+})
+
 test('an interval of 0 gets an inline message, which goes with its field', async () => {
   await renderApp({ pets: [{}], language: 'tr' })
   await pressButton(/Bugün hatırlatma yok/)

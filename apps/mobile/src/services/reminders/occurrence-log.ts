@@ -56,7 +56,10 @@ async function replaceLogEntry(
     const quantity = roundQuantity(availableQuantity - deductedQuantity)
     await updateReminder(db, reminderId, { supply: { ...reminder.supply, quantity } })
   }
-  if (values) await insertLogEntries(db, [{ ...values, reminderId, scheduledAt, deductedQuantity }])
+  if (values) {
+    const amount = (previousEntry ?? reminder)?.amount ?? null
+    await insertLogEntries(db, [{ amount, ...values, reminderId, scheduledAt, deductedQuantity }])
+  }
   return previousEntry
 }
 

@@ -3,6 +3,7 @@ import {
   getRuleInterval,
   getRuleTimes,
   getRuleWeekdays,
+  type LogEntry,
   type OccurrenceStatus,
   type ReminderRule,
   type SupplyForecast,
@@ -16,8 +17,9 @@ export const WEEKDAYS = (
 ).map((key, index) => ({ key, weekday: index + 1 }))
 
 /** "Thyroid pill, 2.5 mg". */
-export function formatReminderTitle(reminder: Pick<ReminderRow, 'title' | 'amount'>): string {
-  return reminder.amount ? `${reminder.title}, ${reminder.amount}` : reminder.title
+export function formatReminderTitle(reminder: Pick<ReminderRow, 'title' | 'amount'>, entry?: LogEntry | null): string {
+  const { amount } = entry ?? reminder
+  return amount ? `${reminder.title}, ${amount}` : reminder.title
 }
 
 /** The translation key for a completion: a medicine is given, and anything else is done. */

@@ -5,7 +5,7 @@ import { createReminderScenario, TWICE_DAILY } from '../../../test/reminder-scen
 import { selectLogEntries } from '../../database/repositories/reminder-log'
 import { setPetArchived } from '../pets/save-pet'
 import { setLogEntry } from './occurrence-log'
-import { listCurrentMedicines } from './reminder-queries'
+import { listCurrentMedicines, loadTodayList } from './reminder-queries'
 import { deleteReminder } from './save-reminder'
 
 afterEach(disposeFakePlatforms)
@@ -81,6 +81,17 @@ describe('editing', () => {
     await scenario.editRule({ startAt: '2027-03-20T09:00' })
     await scenario.setTime('03-20T10:00')
     expect(await scenario.listHistory()).toEqual(['03-20T09:00 due'])
+  })
+
+  test('a logged dose keeps its amount, also when its time is corrected', async () => {
+    const scenario = await createReminderScenario({ amount: '2.5 mg' })
+    await scenario.logDose('03-10T08:00')
+    await scenario.editFields({ amount: '5 mg' })
+    await scenario.setTime('03-10T20:00')
+    await scenario.logDose('03-10T08:00', '03-10T08:00')
+    await scenario.logDose('03-10T20:00')
+    const { items } = await loadTodayList(scenario.context)
+    expect(items.map(item => item.occurrence.entry?.amount)).toEqual(['2.5 mg', '5 mg'])
   })
 
   test('a start in the past creates no missed entries', async () => {
