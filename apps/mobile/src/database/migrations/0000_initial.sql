@@ -69,6 +69,7 @@ CREATE TABLE `reminder_log_entries` (
 	`status` text NOT NULL,
 	`actual_at` text NOT NULL,
 	`actual_timestamp_ms` integer NOT NULL,
+	`amount` text,
 	`deducted_quantity` real DEFAULT 0 NOT NULL,
 	PRIMARY KEY(`reminder_id`, `scheduled_at`),
 	FOREIGN KEY (`reminder_id`) REFERENCES `reminders`(`id`) ON UPDATE no action ON DELETE cascade

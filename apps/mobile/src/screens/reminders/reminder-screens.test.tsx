@@ -46,10 +46,12 @@ test('a twice-daily course of 5 doses with 4 pills rings 5 times and asks for a 
 
   expect(await screen.findByText('Zeytin · 3 days left')).toBeOnTheScreen()
   await waitFor(() =>
-    expect(controls.listPendingNotifications().map(request => request.title).sort()).toEqual([
-      ...Array(5).fill('Zeytin: Antibiotic'),
-      'Zeytin: time to refill Antibiotic',
-    ])
+    expect(
+      controls
+        .listPendingNotifications()
+        .map(request => request.title)
+        .sort()
+    ).toEqual([...Array(5).fill('Zeytin: Antibiotic'), 'Zeytin: time to refill Antibiotic'])
   )
 })
 

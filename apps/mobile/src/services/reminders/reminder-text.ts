@@ -17,7 +17,10 @@ export const WEEKDAYS = (
 ).map((key, index) => ({ key, weekday: index + 1 }))
 
 /** "Thyroid pill, 2.5 mg". */
-export function formatReminderTitle(reminder: Pick<ReminderRow, 'title' | 'amount'>, entry?: LogEntry | null): string {
+export function formatReminderTitle(
+  reminder: Pick<ReminderRow, 'title' | 'amount'>,
+  entry?: LogEntry | null
+): string {
   const { amount } = entry ?? reminder
   return amount ? `${reminder.title}, ${amount}` : reminder.title
 }
