@@ -1,4 +1,4 @@
-import { parseDecimal, type CalendarDate } from '@patiyol/shared'
+import { foldText, parseDecimal, type CalendarDate } from '@patiyol/shared'
 import { z } from 'zod'
 import { InputError } from '../../errors'
 
@@ -7,12 +7,7 @@ const MAX_AMOUNT = 10_000_000
 const TIME_SUFFIX_PATTERN = /[ T](0?0:00|23:59)(:[05][09](\.0+)?)?$/
 const CURRENCY_PATTERN = /^(₺|TL|TRY)|(₺|TL|TRY)$/i
 
-/** Ignores case, accents and the Turkish dotted and dotless i. */
-export function foldText(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase().replaceAll('ı', 'i')
-}
-
-/** Also ignores spaces and punctuation, so that `Expires At` matches `expires_at`. */
+/** Ignores case, accents, spaces and punctuation, so that `Expires At` matches `expires_at`. */
 export function toKeyword(text: string): string {
   return foldText(text).replace(/[^a-z0-9]/g, '')
 }

@@ -1,10 +1,10 @@
-import { getDealDate, getDealValidity, type DealValidity } from '@patiyol/shared'
+import { foldText, getDealDate, getDealValidity, type DealValidity } from '@patiyol/shared'
 import { stringify } from 'csv-stringify/sync'
 import { inArray } from 'drizzle-orm'
 import { deals } from '../../database/schema'
 import { InputError } from '../../errors'
 import type { DatabaseContext } from '../context'
-import { escapeFormulas, foldText } from './csv-cells'
+import { escapeFormulas } from './csv-cells'
 import { DEAL_FIELDS, EXPORT_ONLY_COLUMN_NAMES, getColumnName } from './deal-columns'
 import { selectDeals, type DealWithCounts } from './deals'
 

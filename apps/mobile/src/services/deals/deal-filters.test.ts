@@ -1,9 +1,9 @@
-import { getDealDate, SPECIES } from '@patiyol/shared'
+import { foldText, getDealDate, SPECIES } from '@patiyol/shared'
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import { createSampleDeal } from '../../../../../dev/samples/deals'
 import { filterDeals, listDealCities, partitionBySpecies } from './deal-filters'
-import { foldText, searchDeals } from './deal-search'
+import { searchDeals } from './deal-search'
 import { getDealStatus } from './deal-status'
 
 const DEALS = [

@@ -1,5 +1,5 @@
-import type { Deal, DealCategory, Species } from '@patiyol/shared'
-import { foldText, searchDeals } from './deal-search'
+import { foldText, type Deal, type DealCategory, type Species } from '@patiyol/shared'
+import { searchDeals } from './deal-search'
 
 export interface DealFilters {
   category: DealCategory | null

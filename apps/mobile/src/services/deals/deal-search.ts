@@ -1,15 +1,9 @@
-import type { Deal } from '@patiyol/shared'
+import { foldText, type Deal } from '@patiyol/shared'
 
-const COMBINING_MARKS = /[\u0300-\u036f]/g
 /** Includes `%` and `₺`, whose position differs between Turkish and English. */
 const TERM_SEPARATORS = /[\s%₺.,;:!?'’"()/&+-]+/
 
 const searchTexts = new WeakMap<Deal, string>()
-
-/** Maps `İ`, `I`, `ı` and `i` to one letter, and removes case and accents. */
-export function foldText(text: string): string {
-  return text.normalize('NFD').replace(COMBINING_MARKS, '').replaceAll('ı', 'i').toLowerCase()
-}
 
 /** Computed on the first search, so that opening the list does not pay for it. */
 function getSearchText(deal: Deal): string {
