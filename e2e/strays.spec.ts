@@ -14,6 +14,10 @@ test('of two concurrent edits of a stray, the second gets 409 and keeps its draf
 
   await pressButton(first, 'Add')
   await pressButton(first, 'Street animal')
+  // The first response is lost, and the name is entered only before the retry.
+  await first.route('**/strays', route => route.fetch().then(() => route.abort()), { times: 1 })
+  await pressButton(first, 'Save record')
+  await expect(getVisibleText(first, 'Couldn’t reach Patiyol')).toBeVisible()
   await first.getByRole('textbox', { name: 'Name' }).fill('Tekir')
   await pressButton(first, 'Save record')
   await expect(getVisibleText(first, 'Only you')).toBeVisible()

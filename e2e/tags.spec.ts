@@ -81,17 +81,28 @@ test('acceptance 9: a scan of the tag page pushes to the owner, who sees its coo
     await expect(page.getByRole('button', { name: '+90 533 765 43 21' })).toBeVisible()
     await expect(getVisibleText(page, 'This tag is out of date')).toHaveCount(0)
     expect(await (await fetch(tagUrl)).text()).toContain('tel:+905337654321')
-    await pressButton(page, 'Back')
+  })
+
+  await test.step('switching the tag off removes its page', async () => {
+    await pressButton(page, 'Switch off this tag')
+    await pressButton(page, 'Switch off')
+    await pressButton(page, /QR tag Lets a finder reach you/)
+    expect((await fetch(tagUrl)).status).toBe(404)
   })
 
   await test.step('deleting the pet offline revokes the tag at the next connection', async () => {
+    const creation = page.waitForResponse(response => response.request().method() === 'POST')
+    await pressButton(page, 'Create a tag')
+    await pressButton(page, 'Save tag')
+    const { url } = (await (await creation).json()) as Tag
+    await pressButton(page, 'Back')
     await device.setOnline(false)
     await pressButton(page, 'Delete pet')
     await pressButton(page, 'Delete')
     await expect(page.getByRole('button', { name: 'Add your first pet' })).toBeVisible()
-    expect((await fetch(tagUrl)).status).toBe(200)
+    expect((await fetch(url)).status).toBe(200)
     await device.setOnline(true)
-    await expect.poll(async () => (await fetch(tagUrl)).status).toBe(404)
+    await expect.poll(async () => (await fetch(url)).status).toBe(404)
   })
   await finderContext.close()
 })

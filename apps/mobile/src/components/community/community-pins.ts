@@ -43,7 +43,7 @@ export function createClinicPin(t: TFunction, clinic: NearbyClinic): MapPin {
     lat,
     lng,
     layer: 'vet',
-    tone: clinic.availability === 'open' ? 'primary' : 'neutral',
+    tone: clinic.availability === 'open' ? 'success' : 'neutral',
     icon: Stethoscope,
     label: `${getClinicName(t, clinic)} · ${getAvailabilityLabel(t, clinic)}`,
   }

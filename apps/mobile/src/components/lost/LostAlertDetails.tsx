@@ -1,4 +1,9 @@
-import { toCalendarDate, type LostAlert, type LostAlertStatus } from '@patiyol/shared'
+import {
+  formatPhoneNumber,
+  toCalendarDate,
+  type LostAlert,
+  type LostAlertStatus,
+} from '@patiyol/shared'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Clock from 'lucide-react-native/icons/clock'
 import Siren from 'lucide-react-native/icons/siren'
@@ -8,13 +13,13 @@ import { View } from 'react-native'
 import { useClock } from '../../hooks/use-clock'
 import { useFormatter } from '../../hooks/use-formatter'
 import { AnimalHeading } from '../community/AnimalHeading'
+import { createLostAlertPin } from '../community/community-pins'
 import { LocationSection } from '../community/LocationSection'
 import { SPECIES_ICONS } from '../pets/species-icons'
 import { SharedPhotoView } from '../server/SharedPhotoView'
 import { AppText } from '../ui/AppText'
 import { Banner } from '../ui/Banner'
 import { StatusBadge } from '../ui/StatusBadge'
-import { createLostAlertPin } from '../community/community-pins'
 
 const PHOTO_STYLE = { width: '100%', aspectRatio: 4 / 3 } as const
 
@@ -55,6 +60,11 @@ export function LostAlertDetails({ alert, status }: LostAlertDetailsProps): Reac
           {alert.note ? <AppText selectable>{alert.note}</AppText> : null}
           {alert.contactPhone === null && (
             <Banner message={t(alert.isOwner ? 'lost.form.phoneHidden' : 'lost.noPhone')} />
+          )}
+          {alert.contactPhone !== null && alert.isOwner && (
+            <Banner
+              message={t('lost.ownPhone', { phoneNumber: formatPhoneNumber(alert.contactPhone) })}
+            />
           )}
           <LocationSection title={t('lost.lastSeen')} pin={createLostAlertPin(t, alert)} />
         </>

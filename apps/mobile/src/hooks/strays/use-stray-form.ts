@@ -1,5 +1,5 @@
 import type { Coordinates, Stray } from '@patiyol/shared'
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import type { UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { hasErrorCode } from '../../api/api-error'
@@ -33,7 +33,8 @@ export function useStrayForm(params: {
 }): StrayFormState {
   const { t } = useTranslation()
   const platform = usePlatform()
-  const [newStrayId] = useState(() => platform.createUuid())
+  const [strayId] = useState(() => params.stray?.id ?? platform.createUuid())
+  const creationCountRef = useRef(0)
   const [baseStray, setBaseStray] = useState(params.stray)
   const [overwrittenValues, setOverwrittenValues] = useState<string[]>([])
   const form = useZodForm(createStrayFormSchema(t), toStrayDraft(params.stray, params.position))
@@ -58,12 +59,17 @@ export function useStrayForm(params: {
   ): Promise<Stray> {
     const { position, photos, ...details } = values
     const content = { ...details, ...position, photoKeys }
-    if (!baseStray) return createStray(api, { ...content, id: newStrayId })
+    if (!baseStray) {
+      const isRetry = creationCountRef.current++ > 0
+      const createdStray = await createStray(api, { ...content, id: strayId })
+      // After a lost response the server keeps the first attempt, so a retry continues as an edit.
+      if (!isRetry) return createdStray
+    }
     try {
-      return await editStray(api, baseStray.id, { ...content, version: baseStray.version })
+      return await editStray(api, strayId, { ...content, version: baseStray?.version ?? 1 })
     } catch (error) {
       if (hasErrorCode(error, 'version_conflict'))
-        rebaseDraft(await fetchStray(api, baseStray.id), photoKeys)
+        rebaseDraft(await fetchStray(api, strayId), photoKeys)
       throw error
     }
   }

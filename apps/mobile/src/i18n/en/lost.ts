@@ -8,6 +8,7 @@ export const lost = {
   until: 'On the map until {{date}}',
   lastSeen: 'Last seen here',
   call: 'Call {{phoneNumber}}',
+  ownPhone: 'Anyone who sees this alert can call {{phoneNumber}}.',
   noPhone: 'The owner didn’t share a number. If you find this pet, look for a tag on the collar.',
   found: 'Found! Thank you to everyone who kept an eye out.',
   expired: 'This alert ended after 14 days.',

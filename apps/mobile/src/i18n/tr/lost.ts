@@ -11,6 +11,7 @@ export const lost: Translation<typeof source> = {
   until: '{{date}} tarihine kadar haritada',
   lastSeen: 'Son görüldüğü yer',
   call: 'Ara: {{phoneNumber}}',
+  ownPhone: 'İlanı gören herkes seni {{phoneNumber}} numarasından arayabilir.',
   noPhone: 'Sahibi numarasını paylaşmadı. Bulursan tasmasında künye var mı diye bak.',
   found: 'Bulundu! Aramaya katılan herkese teşekkürler.',
   expired: 'Bu ilanın 14 günlük süresi doldu.',

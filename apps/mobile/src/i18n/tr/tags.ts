@@ -65,7 +65,7 @@ export const tags: Translation<typeof source> = {
   scanner: {
     title: 'Künye okut',
     hint: 'Kamerayı tasmadaki QR koda tut.',
-    locationNotice: 'Künyeyi okuttuğunda konumun hayvanın sahibine gönderilir.',
+    locationNotice: 'Künyeyi okuttuğunda konumunu hayvanın sahibine iletiriz.',
     foreignCode: 'Bu kod bir Patiyol künyesi değil.',
     deniedTitle: 'Kamera izni kapalı',
     deniedMessage: 'Künye okutmak için telefonunun ayarlarından Patiyol’a kamera izni ver.',
@@ -75,8 +75,8 @@ export const tags: Translation<typeof source> = {
     call: 'Sahibini ara',
     whatsApp: 'WhatsApp’tan yaz',
     ownTag: 'Bu senin künyen, o yüzden konum gönderilmedi.',
-    sending: 'Konumun sahibine gönderiliyor…',
-    sent: 'Konumun sahibine gönderildi.',
+    sending: 'Konumunu sahibine iletiyoruz…',
+    sent: 'Konumunu sahibine ilettik.',
     notSent: 'Konumun gönderilmedi. Tekrar denemek için dokun.',
     denied: 'Sahibinin nerede olduğunuzu görebilmesi için konum izni ver.',
     rateLimited:

@@ -1,8 +1,8 @@
+import { SECOND_MS } from '@patiyol/shared'
 import { createTagScan } from '../../api/tags'
 import { getApiClient } from '../account/session'
 import type { ServiceContext } from '../context'
 import { hasPositionAccess } from '../location/location-access'
-import { SECOND_MS } from '@patiyol/shared'
 
 const FIX_TIMEOUT_MS = 15 * SECOND_MS
 
