@@ -3,7 +3,7 @@ import { userInfo } from 'node:os'
 import pg from 'pg'
 import { getErrorCode } from '../../apps/backend/src/errors'
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string
   name: string
   drop(): Promise<void>

@@ -29,7 +29,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
 })
 
-export type Environment = z.output<typeof environmentSchema>
+type Environment = z.output<typeof environmentSchema>
 
 function parseVariables<Output>(schema: z.ZodType<Output>, variables: NodeJS.ProcessEnv): Output {
   const definedVariables = Object.fromEntries(

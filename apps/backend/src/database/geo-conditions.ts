@@ -16,7 +16,7 @@ function getNextSibling(cell: string): string {
 }
 
 /** Consecutive cells are merged, since each range costs one index descent. */
-export function isInCells(geohashColumn: Column, cells: string[]): SQL {
+function getRangeConditions(geohashColumn: Column, cells: string[]): SQL[] {
   const ranges: { first: string; last: string }[] = []
   for (const cell of cells.toSorted()) {
     const range = ranges.at(-1)
@@ -24,10 +24,15 @@ export function isInCells(geohashColumn: Column, cells: string[]): SQL {
     if (range && cell === getNextSibling(range.last)) range.last = cell
     else ranges.push({ first: cell, last: cell })
   }
-  const conditions = ranges.map(
-    ({ first, last }) => sql`${geohashColumn} between ${first} and ${`${last}~`}`
-  )
-  return sql`(${sql.join(conditions, sql` or `)})`
+  return ranges.map(({ first, last }) => sql`${geohashColumn} between ${first} and ${`${last}~`}`)
+}
+
+function getCircleCells(center: Coordinates, radiusM: number): string[] {
+  return getGeohashCover(getCircleBoundingBox(center, radiusM), MAX_RADIUS_CELL_COUNT)
+}
+
+export function isInCells(geohashColumn: Column, cells: string[]): SQL {
+  return sql`(${sql.join(getRangeConditions(geohashColumn, cells), sql` or `)})`
 }
 
 /** The exact test, by the haversine formula. On its own it scans the whole table. */
@@ -44,6 +49,20 @@ export function isWithinDistance(
 }
 
 export function isWithinRadius(table: PositionColumns, center: Coordinates, radiusM: number): SQL {
-  const cells = getGeohashCover(getCircleBoundingBox(center, radiusM), MAX_RADIUS_CELL_COUNT)
+  const cells = getCircleCells(center, radiusM)
   return sql`(${isInCells(table.geohash, cells)} and ${isWithinDistance(table, center, radiusM)})`
+}
+
+/**
+ * Splits `isWithinRadius` into disjoint conditions, for a UNION ALL. PostgreSQL can answer a single
+ * range from a covering index, whereas an OR of ranges always reads the table.
+ */
+export function getRadiusConditions(
+  table: PositionColumns,
+  center: Coordinates,
+  radiusM: number
+): SQL[] {
+  return getRangeConditions(table.geohash, getCircleCells(center, radiusM)).map(
+    isInRange => sql`(${isInRange} and ${isWithinDistance(table, center, radiusM)})`
+  )
 }

@@ -13,7 +13,7 @@ import {
   type MapItemSummary,
 } from './map-items'
 
-export interface ReportedItem extends MapItemSummary {
+interface ReportedItem extends MapItemSummary {
   authorEmail: string | undefined
   reports: (typeof reports.$inferSelect)[]
 }

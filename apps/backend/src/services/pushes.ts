@@ -1,8 +1,8 @@
 import { LOST_ALERT_RADIUS_M, POISON_ALERT_RADIUS_M, type Coordinates } from '@patiyol/shared'
-import { and, eq, ne, not, notInArray, type SQL } from 'drizzle-orm'
+import { and, eq, ne, not, notInArray, sql, type SQL } from 'drizzle-orm'
 import { UnregisteredTokenError } from '../adapters/push-sender'
 import type { QueryExecutor, Transaction } from '../database/connection'
-import { isWithinRadius } from '../database/geo-conditions'
+import { getRadiusConditions } from '../database/geo-conditions'
 import type { JobPayloads } from '../database/job-queue'
 import { blocks, devices, lostAlerts, points } from '../database/schema'
 import type { ServiceContext } from './context'
@@ -20,12 +20,12 @@ interface AlertArea extends Coordinates {
   radiusM: number
 }
 
-function selectRecipients(
-  executor: QueryExecutor,
-  condition: SQL | undefined
-): Promise<Recipient[]> {
-  const { pushToken, platform, language } = devices
-  return executor.select({ pushToken, platform, language }).from(devices).where(condition)
+async function selectRecipients(executor: QueryExecutor, conditions: SQL[]): Promise<Recipient[]> {
+  const queries = conditions.map(
+    condition => sql`select ${devices.pushToken} as "pushToken", ${devices.platform},
+      ${devices.language} from ${devices} where ${condition}`
+  )
+  return (await executor.execute<Recipient>(sql.join(queries, sql` union all `))).rows
 }
 
 /** Devices in the area, except those of the author and of accounts that blocked the author. */
@@ -37,13 +37,13 @@ export function findAlertRecipients(
     .select({ id: blocks.userId })
     .from(blocks)
     .where(eq(blocks.blockedUserId, area.ownerId))
+  const isEligible = and(
+    ne(devices.userId, area.ownerId),
+    notInArray(devices.userId, blockingUserIds)
+  )
   return selectRecipients(
     executor,
-    and(
-      isWithinRadius(devices, area, area.radiusM),
-      ne(devices.userId, area.ownerId),
-      notInArray(devices.userId, blockingUserIds)
-    )
+    getRadiusConditions(devices, area, area.radiusM).map(isNear => sql`${isNear} and ${isEligible}`)
   )
 }
 
@@ -90,7 +90,7 @@ export async function enqueueTagScanPushes(
   transaction: Transaction,
   tag: { id: string; ownerId: string; petName: string }
 ): Promise<void> {
-  const recipients = await selectRecipients(transaction, eq(devices.userId, tag.ownerId))
+  const recipients = await selectRecipients(transaction, [eq(devices.userId, tag.ownerId)])
   await jobQueue.enqueueJobs(transaction, 'push', toPushJobs(recipients, createTagScanMessage(tag)))
 }
 

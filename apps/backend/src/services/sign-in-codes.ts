@@ -21,7 +21,7 @@ interface CodeRequest {
   clientKey: string
 }
 
-export interface CodeAttempt {
+interface CodeAttempt {
   email: string
   code: string
   clientKey: string

@@ -7,8 +7,6 @@ import { requireFound } from '../errors'
 import type { Viewer } from './context'
 import { isListedFor, toStrayEvent } from './map-items'
 
-export type StrayRow = typeof strays.$inferSelect
-
 function toStray(
   row: StrayRow & Pick<Stray, 'caregiverCount' | 'isCaregiver'>,
   viewer: Viewer

@@ -55,5 +55,9 @@ export const devices = pgTable(
     geohash: geohash(),
     updatedAt: timestamp(WITH_TIME_ZONE).notNull(),
   },
-  table => [index().on(table.geohash), index().on(table.userId)]
+  ({ geohash, lat, lng, userId, platform, language, pushToken }) => [
+    // Covers the recipient query, which would otherwise read one table page per device.
+    index('devices_recipient_index').on(geohash, lat, lng, userId, platform, language, pushToken),
+    index().on(userId),
+  ]
 )

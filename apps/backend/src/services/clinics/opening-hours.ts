@@ -1,13 +1,13 @@
 import { toWallClockTime, type Clinic } from '@patiyol/shared'
 import OpeningHours from 'opening_hours'
 
-export interface ClinicSchedule {
+interface ClinicSchedule {
   openingHours: string | null
   timeZone: string
   countryCode: string
 }
 
-export interface OpeningState extends Pick<Clinic, 'isAlwaysOpen' | 'closingTime'> {
+interface OpeningState extends Pick<Clinic, 'isAlwaysOpen' | 'closingTime'> {
   status: Clinic['status'] | 'closed'
 }
 
