@@ -24,7 +24,11 @@ export interface StoryCanvas {
   createFill(color: string, opacity?: number): SkPaint
   createStroke(color: string, width: number, opacity?: number): SkPaint
   /** A vertical gradient whose last colour continues below `endY`. */
-  createGradient(colors: string[], startY: number, endY: number): SkPaint
+  createGradient(
+    stops: { color: string; opacity?: number }[],
+    startY: number,
+    endY: number
+  ): SkPaint
   /** Shrinks the text to fit one line. At the smallest size it wraps, up to `maxLineCount` lines. */
   layOutText(spans: TextSpan[], width: number, maxLineCount?: number): SkParagraph
   registerResource<Resource extends { dispose(): void }>(resource: Resource): Resource
@@ -88,12 +92,12 @@ export function createStoryCanvas(fonts: StoryContent['fonts']): StoryCanvas {
       paint.setStrokeJoin(StrokeJoin.Round)
       return paint
     },
-    createGradient(colors, startY, endY) {
+    createGradient(stops, startY, endY) {
       const paint = registerResource(Skia.Paint())
       const shader = Skia.Shader.MakeLinearGradient(
         { x: 0, y: startY },
         { x: 0, y: endY },
-        colors.map(color => Skia.Color(color)),
+        stops.map(({ color, opacity }) => createFill(color, opacity).getColor()),
         null,
         TileMode.Clamp
       )

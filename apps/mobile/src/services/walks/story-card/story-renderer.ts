@@ -148,8 +148,11 @@ function drawPhotoCard(story: StoryCanvas, content: StoryContent, photo: SkImage
     FilterMode.Linear,
     MipmapMode.Linear
   )
-  const scrimColors = ['00', '30', '99', 'E0', 'FF'].map(alpha => `${light['on-primary']}${alpha}`)
-  canvas.drawPaint(story.createGradient(scrimColors, 840, PHOTO_HEIGHT))
+  const scrimStops = [0, 0.2, 0.6, 0.88, 1].map(opacity => ({
+    color: light['on-primary'],
+    opacity,
+  }))
+  canvas.drawPaint(story.createGradient(scrimStops, 840, PHOTO_HEIGHT))
 
   const colors = { primary: light.background, secondary: oled['primary-text'] }
   drawTitle(story, content, 1270, { ...colors, secondary: light['primary-tint'] })
@@ -163,7 +166,9 @@ function drawPhotoCard(story: StoryCanvas, content: StoryContent, photo: SkImage
 
 function drawRouteCard(story: StoryCanvas, content: StoryContent): void {
   const { canvas } = story
-  canvas.drawPaint(story.createGradient([oled['primary-text'], light.primary], 0, 900))
+  canvas.drawPaint(
+    story.createGradient([{ color: oled['primary-text'] }, { color: light.primary }], 0, 900)
+  )
   for (const paw of BACKDROP_PAWS) {
     drawPaw(story, { ...paw, size: 150, color: light.background, opacity: 0.16 })
   }
