@@ -4,7 +4,7 @@ import type { DeviceStore, RouteReplay } from './device-state'
 import { BUILT_IN_ROUTES, type BuiltInRouteName } from './routes'
 
 const STEP_INTERVAL_MS = 250
-const INSTANT_BATCH_DURATION_MS = 10_000
+const MAX_BATCH_DURATION_MS = 10_000
 const MAX_BACKDATING_MS = 120_000
 
 export interface ReplayControls {
@@ -61,18 +61,24 @@ export function createRouteReplay(
   async function resumeReplay(): Promise<void> {
     const fixes = store.getState().replay?.fixes
     let previousStepMs = Date.now()
+    let dueDurationMs = 0
     for (;;) {
       const { replay, tracking } = store.getState()
       if (!replay || replay.fixes !== fixes) return
       if (replay.nextIndex === fixes.length) return tracking ? undefined : stopReplay()
       if (replay.speed === 'instant') {
-        await emitNextBatch(replay, INSTANT_BATCH_DURATION_MS)
-        continue
+        await emitNextBatch(replay, MAX_BATCH_DURATION_MS)
+      } else if (dueDurationMs > 0) {
+        const durationMs = Math.min(dueDurationMs, MAX_BATCH_DURATION_MS)
+        dueDurationMs -= durationMs
+        await emitNextBatch(replay, durationMs)
+      } else {
+        await new Promise(resolve => setTimeout(resolve, STEP_INTERVAL_MS))
+        // The limit slows the replay on a machine that cannot keep up with it.
+        const elapsedMs = Math.min(Date.now() - previousStepMs, 4 * STEP_INTERVAL_MS)
+        previousStepMs = Date.now()
+        dueDurationMs = Math.round(elapsedMs * replay.speed)
       }
-      const elapsedMs = Date.now() - previousStepMs
-      previousStepMs += elapsedMs
-      await emitNextBatch(replay, Math.round(elapsedMs * replay.speed))
-      await new Promise(resolve => setTimeout(resolve, STEP_INTERVAL_MS))
     }
   }
 

@@ -1,6 +1,5 @@
 import '@expo/metro-runtime'
 import '@patiyol/mobile/global.css'
-import 'leaflet/dist/leaflet.css'
 import './src/styles/frame.css'
 import './src/styles/panel.css'
 import './src/styles/views.css'

@@ -1,4 +1,4 @@
-import { useId, type InputHTMLAttributes, type ReactNode } from 'react'
+import { useId, useState, type InputHTMLAttributes, type ReactNode } from 'react'
 import type { FakeDevice } from '../../../fakes/fake-device'
 
 export interface SectionProps {
@@ -115,13 +115,28 @@ export function InputForm({
   label,
   submitLabel,
   onSubmit,
+  defaultValue = '',
   ...inputProps
 }: InputFormProps): ReactNode {
+  const [draftText, setDraftText] = useState<string | null>(null)
+  const text = draftText ?? String(defaultValue)
   return (
-    <form className="panel-row" action={formData => onSubmit(String(formData.get('value')))}>
+    <form
+      className="panel-row"
+      onSubmit={event => {
+        event.preventDefault()
+        onSubmit(text)
+        setDraftText(null)
+      }}
+    >
       <label className="panel-field">
         {label}
-        <input name="value" required {...inputProps} />
+        <input
+          required
+          {...inputProps}
+          value={text}
+          onChange={event => setDraftText(event.target.value)}
+        />
       </label>
       <button type="submit">{submitLabel}</button>
     </form>

@@ -185,6 +185,17 @@
 
 .panel progress {
   width: 100%;
+  height: 6px;
+  border-radius: 3px;
+  overflow: hidden;
+}
+
+.panel ::-webkit-progress-bar {
+  background: var(--color-surface-variant);
+}
+
+.panel ::-webkit-progress-value {
+  background: var(--color-primary);
 }
 
 .panel-switch {

@@ -7,13 +7,26 @@
   isolation: isolate;
 }
 
-.map-view .leaflet-container {
-  background: none;
+/* Leaflet's own stylesheet refers to images, which Metro cannot bundle from CSS. */
+.leaflet-container {
+  overflow: hidden;
+  cursor: grab;
+  touch-action: none;
+  user-select: none;
+  outline-offset: -2px;
 }
 
-/* Only a pressable marker takes the pointer, so that no other marker blocks one beneath it. */
-.map-view .leaflet-marker-icon.leaflet-interactive {
+/* Only a pressable marker takes the pointer, so that no other layer blocks one beneath it. */
+.leaflet-pane,
+.leaflet-pane > * {
+  position: absolute;
+  top: 0;
+  left: 0;
   pointer-events: none;
+}
+
+.leaflet-marker-pane {
+  z-index: 1;
 }
 
 .map-marker {

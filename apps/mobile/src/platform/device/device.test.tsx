@@ -27,6 +27,7 @@ jest.mock('expo-location')
 jest.mock('expo-speech')
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }))
 jest.mock('expo-background-task', () => ({}))
+jest.mock('expo-intent-launcher', () => ({}))
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Pacific/Auckland' }] }))
 jest.mock('expo-audio', () => ({
   createAudioPlayer: () => ({ replace: jest.fn(), play: jest.fn() }),
