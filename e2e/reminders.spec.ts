@@ -61,15 +61,16 @@ test('Today logs a dose with a warning, Undo, Snooze and a corrected time', asyn
   launchApp,
 }) => {
   const { page, device, pickDateTime } = await launchApp({ hasSampleData: true, isClockHeld: true })
+  const isEveningDosePending = async () =>
+    (await listPendingTimestamps(device, 'Thyroid')).includes(parseTime('2027-03-10T20:00'))
 
   await getButton(page, 'Given: Thyroid pill, Pamuk, 20:00').click()
   await expect(page.getByRole('alertdialog')).toContainText('Last given 2 h ago')
   await getButton(page, 'Record it anyway').click()
   await expect(getVisibleText(page, 'Pamuk · given at 10:00')).toBeVisible()
+  await expect.poll(isEveningDosePending).toBe(false)
   await getButton(page, 'Undo').click()
-  await expect
-    .poll(() => listPendingTimestamps(device, 'Thyroid'))
-    .toContain(parseTime('2027-03-10T20:00'))
+  await expect.poll(isEveningDosePending).toBe(true)
 
   await device.setTimestampMs(parseTime('2027-03-10T20:30'))
   const delivered = await device.listDeliveredNotifications()
