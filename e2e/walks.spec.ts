@@ -119,3 +119,29 @@ test('a saved walk opens from the history and can be deleted', async ({ launchAp
   await expect(page.getByRole('heading', { name: 'Bu hafta' })).toBeVisible()
   await expect(latestWalk).toHaveCount(0)
 })
+
+test('a photo fills the top of the story card and is darkened behind the text', async ({
+  launchApp,
+}) => {
+  const { page, pickFiles } = await launchApp({ hasSampleData: true })
+  await page.getByRole('button', { name: /^Last walk \d/ }).click()
+  await getButton(page, 'Story card').click()
+  const preview = page.getByRole('img', { name: /^Story card of Zeytin/ })
+  const fallbackUri = await preview.getAttribute('src')
+  const buffer = await sharp({
+    create: { width: 800, height: 600, channels: 3, background: 'white' },
+  })
+    .jpeg()
+    .toBuffer()
+  await pickFiles(() => getButton(page, 'Choose a photo for this card').click(), {
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  })
+  await expect(preview).not.toHaveAttribute('src', fallbackUri!)
+
+  const pixels = await (await shareStoryCard(page)).greyscale().raw().toBuffer()
+  const getBrightness = (x: number, y: number) => pixels[y * 1080 + x]
+  expect(Math.min(getBrightness(0, 0), getBrightness(1079, 800))).toBeGreaterThan(250)
+  expect(getBrightness(40, 1250)).toBeLessThan(70)
+})

@@ -166,9 +166,7 @@ function drawPhotoCard(story: StoryCanvas, content: StoryContent, photo: SkImage
 
 function drawRouteCard(story: StoryCanvas, content: StoryContent): void {
   const { canvas } = story
-  canvas.drawPaint(
-    story.createGradient([{ color: oled['primary-text'] }, { color: light.primary }], 0, 900)
-  )
+  canvas.drawPaint(story.createFill(light.primary))
   for (const paw of BACKDROP_PAWS) {
     drawPaw(story, { ...paw, size: 150, color: light.background, opacity: 0.16 })
   }
