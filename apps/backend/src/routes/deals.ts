@@ -3,19 +3,14 @@ import { Router } from 'express'
 import { requireViewer } from '../middleware/authentication'
 import { getClientKey, parseItemId } from '../middleware/request-values'
 import type { ServiceContext } from '../services/context'
-import {
-  listDealFeedback,
-  listDeals,
-  recordDealCopy,
-  recordDealFeedback,
-} from '../services/deals/deals'
-import { hashText } from '../services/hashing'
+import { createDealListLoader } from '../services/deals/deal-list-cache'
+import { listDealFeedback, recordDealCopy, recordDealFeedback } from '../services/deals/deals'
 
 export function createDealRouter(context: ServiceContext): Router {
+  const loadDealList = createDealListLoader(context)
   return Router()
     .get('/deals', async (request, response) => {
-      const body = JSON.stringify({ items: await listDeals(context) })
-      const bodyHash = hashText(body)
+      const { body, bodyHash } = await loadDealList()
       response.set({ ETag: `W/"${bodyHash}"`, 'Cache-Control': 'public, no-cache' })
       // Express ignores If-None-Match next to `Cache-Control: no-cache`, which fetch() adds to it.
       if (request.get('if-none-match')?.includes(bodyHash)) response.status(304).end()
