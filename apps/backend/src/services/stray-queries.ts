@@ -8,7 +8,7 @@ import type { Viewer } from './context'
 import { isListedFor, toStrayEvent } from './map-items'
 
 function toStray(
-  row: StrayRow & Pick<Stray, 'caregiverCount' | 'isCaregiver'>,
+  row: typeof strays.$inferSelect & Pick<Stray, 'caregiverCount' | 'isCaregiver'>,
   viewer: Viewer
 ): Stray {
   const { caregiverCount, isCaregiver } = row
