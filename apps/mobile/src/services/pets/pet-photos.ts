@@ -1,3 +1,4 @@
+import { selectPets } from '../../database/repositories/pets'
 import type { FileLocation } from '../../platform/files'
 import type { ServiceContext } from '../context'
 import { recordError } from '../crash-reports'
@@ -29,4 +30,23 @@ export async function removePhoto(
   await platform.files
     .removePath(getPhotoLocation(photoPath))
     .catch((error: unknown) => recordError(platform, error))
+}
+
+export async function removeUnusedPhotos(context: ServiceContext): Promise<void> {
+  const usedPaths = new Set((await context.database.read(selectPets)).map(pet => pet.photoPath))
+  for (const fileName of await context.platform.files.listFiles(
+    getPhotoLocation(PHOTO_DIRECTORY)
+  )) {
+    const photoPath = `${PHOTO_DIRECTORY}/${fileName}`
+    if (!usedPaths.has(photoPath)) await removePhoto(context, photoPath)
+  }
+}
+
+/** Null when the pet has no photo or its file is missing. */
+export async function readPhotoBase64(
+  { platform }: ServiceContext,
+  photoPath: string | null
+): Promise<string | null> {
+  const photo = photoPath ? getPhotoLocation(photoPath) : null
+  return photo && (await platform.files.getUri(photo)) ? platform.files.readBase64(photo) : null
 }
