@@ -92,3 +92,18 @@ test('theme, language and walker weight apply at once and survive a relaunch', a
   await expect(page.getByText('82,5 kg')).toBeVisible()
   await expect(page.getByRole('radio', { name: 'Koyu (OLED)' })).toBeChecked()
 })
+
+test('an archived pet keeps its records and gets no notifications', async ({ launchApp }) => {
+  const { page, device } = await launchApp({ hasSampleData: true })
+  const getPendingText = async () => JSON.stringify(await device.listPendingNotifications())
+  await expect.poll(getPendingText).toContain('Pamuk')
+  await page.getByRole('radio', { name: 'Pamuk' }).click()
+  await page.getByRole('button', { name: 'Open the profile of Pamuk' }).click()
+  await page.getByRole('button', { name: 'Archive' }).click()
+  await expect.poll(getPendingText).not.toContain('Pamuk')
+
+  await page.getByRole('button', { name: 'Settings' }).click()
+  await page.getByRole('button', { name: 'Pamuk' }).click()
+  await page.getByRole('button', { name: 'Health records' }).click()
+  await expect(page.getByText('Rabies').filter({ visible: true }).first()).toBeVisible()
+})

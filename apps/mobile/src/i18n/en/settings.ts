@@ -10,4 +10,22 @@ export const settings = {
   walkerWeightField: 'Your weight (kg)',
   walkerWeightHint: 'Used only to estimate your calories',
   invalidWalkerWeight: 'Enter a weight from {{min}} to {{max}} kg.',
+  reminders: 'Reminders',
+  sound: 'Notification sound',
+  previewSound: 'Play: {{name}}',
+  data: 'Your data',
+  crashReports: 'Send crash reports',
+  crashReportsHint: 'Technical details go to Firebase Crashlytics',
+  about: {
+    title: 'About Patiyol',
+    version: 'Version {{version}}',
+    sources: 'Where the schedules come from',
+    wsava: 'WSAVA 2024 vaccination guidelines',
+    wsavaDetail: 'Squires et al., together with product labels, for dog and cat series',
+    turkishSchedule: 'The Turkish schedule',
+    turkishScheduleDetail:
+      'Yearly rabies by regulation, yearly boosters and parasite care by clinical practice. Taken from secondary sources.',
+    notReviewed: 'No veterinarian has reviewed these schedules, and no organization endorses them.',
+    licenses: 'Open-source licences',
+  },
 } as const

@@ -1,3 +1,6 @@
 export interface SettingsParams {
   Settings: undefined
+  Backup: undefined
+  About: undefined
+  Licenses: undefined
 }

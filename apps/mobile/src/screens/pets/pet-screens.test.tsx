@@ -17,3 +17,28 @@ test('the profile leads to the form, which validates and saves', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Save pet', busy: false }))
   expect(await screen.findByText(/4\.5\skg/)).toBeOnTheScreen()
 })
+
+test('Settings leads to About and the licences', async () => {
+  await renderApp({ url: 'patiyol://settings' })
+
+  fireEvent.press(await screen.findByText('About Patiyol'))
+  expect(await screen.findByText(/^Version \d/)).toBeOnTheScreen()
+  fireEvent.press(screen.getByText('Open-source licences'))
+  expect(await screen.findByText('@expo-google-fonts/inter')).toBeOnTheScreen()
+})
+
+test('a backup is shared, inspected and restored', async () => {
+  const { platform } = await renderApp({
+    pets: [{ name: 'Boncuk' }],
+    url: 'patiyol://settings/backup',
+  })
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Make a backup' }))
+  expect(screen.getByRole('progressbar', { name: 'Making the backup…' })).toBeOnTheScreen()
+  const pickButton = await screen.findByRole('button', { name: 'Restore from a file' })
+  platform.setPickedFiles([platform.controls.getRecordings().sharedFiles[0].bytes])
+  fireEvent.press(pickButton)
+  fireEvent.press(await screen.findByRole('button', { name: 'Restore this backup' }))
+  fireEvent.press(await screen.findByRole('button', { name: 'Replace' }))
+  expect(await screen.findByText('Your records are restored')).toBeOnTheScreen()
+})
