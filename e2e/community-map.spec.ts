@@ -137,11 +137,12 @@ test('an offline guest is warned once on a walk, and sends a draft afterwards', 
   await publishPoint(backend, [40, 40], { kind: 'hazard', hazardType: 'glass' })
   const { page, device } = await launchGuest({ pets: [{}], url: 'patiyol://walk' })
   await getButton(page, 'Start walk').click()
-  await device.setPosition((await device.getState()).position)
-  await expect(getVisibleText(page, 'Broken glass reported 60 m away')).toBeVisible()
   await expect(getButton(page, 'Broken glass')).toBeVisible()
+  await expect.poll(async () => (await device.getState()).tracking).not.toBeNull()
 
   await device.setOnline(false)
+  await device.setPosition((await device.getState()).position)
+  await expect(getVisibleText(page, 'Broken glass reported 60 m away')).toBeVisible()
   await device.replayRoute('rectangle')
   const { utterances, haptics } = await device.getRecordings()
   expect(

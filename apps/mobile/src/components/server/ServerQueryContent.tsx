@@ -48,13 +48,15 @@ export function ServerQueryContent<Data>({
           message={t('account.offline.loadsLater')}
         />
       )
+    // A read has no user input, so only a malformed id from a link fails validation.
+    case 'validation_failed':
     case 'not_found':
       return (
         <EmptyState
           icon={SearchX}
           tone="neutral"
           title={t('account.notFoundTitle')}
-          message={errorMessage}
+          message={t('account.errors.not_found')}
         />
       )
     default:

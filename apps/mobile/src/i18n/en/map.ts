@@ -22,8 +22,8 @@ export const map = {
   location: {
     mine: 'Your location',
     show: 'Show my location',
-    prompt: 'See what’s around you',
-    promptDetail: 'Your location centres the map and shows how far things are.',
+    prompt: 'Allow location',
+    promptDetail: 'To see what’s near you',
     offTitle: 'Location is off',
     denied:
       'To show where you are on the map, allow location for Patiyol in your phone’s settings.',

@@ -25,8 +25,8 @@ export const map: Translation<typeof source> = {
   location: {
     mine: 'Konumun',
     show: 'Konumumu göster',
-    prompt: 'Çevrende neler var, gör',
-    promptDetail: 'Konumun, haritayı ortalamak ve uzaklıkları göstermek için kullanılır.',
+    prompt: 'Konum izni ver',
+    promptDetail: 'Yakınındakileri gör',
     offTitle: 'Konum kapalı',
     denied: 'Haritada yerini görmek için telefonunun ayarlarından Patiyol’a konum izni ver.',
     disabled: 'Haritada yerini görmek için telefonunun ayarlarından konum servislerini aç.',
