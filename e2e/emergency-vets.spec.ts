@@ -3,7 +3,8 @@ import { writeFile } from 'node:fs/promises'
 import { DEFAULT_TIME_ZONE } from '../dev/fakes/device-state'
 import { DEFAULT_POSITION } from '../dev/fakes/routes'
 import { expect, expectAccessible, test } from './support/account'
-import { getVisibleText, pressButton } from './support/community'
+import { pressButton } from './support/community'
+import { getVisibleText } from './support/map'
 
 function getLocalTime(offsetHours: number) {
   return toWallClockTime(Date.now() + offsetHours * HOUR_MS, DEFAULT_TIME_ZONE).slice(11)

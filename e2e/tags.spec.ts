@@ -4,7 +4,8 @@ import { randomUUID } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
 import sharp from 'sharp'
 import { completeSignIn, expect, expectAccessible, test } from './support/account'
-import { getVisibleText, pressButton, waitForDevices, waitForPush } from './support/community'
+import { pressButton, waitForDevices, waitForPush } from './support/community'
+import { getVisibleText } from './support/map'
 
 const PET_NAME = '<b>Tom & Co'
 

@@ -4,14 +4,10 @@ import sharp from 'sharp'
 import type { AppDriver } from './app-driver'
 import type { TestBackend } from './backend'
 import { expect } from './fixtures'
-
-/** Ignores the screens below the front one, which stay mounted. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true })
-}
+import { getButton } from './map'
 
 export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click()
+  return getButton(page, name).click()
 }
 
 export async function createPhotoFile(background: string) {
