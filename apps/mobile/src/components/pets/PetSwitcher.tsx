@@ -3,12 +3,13 @@ import Archive from 'lucide-react-native/icons/archive'
 import Plus from 'lucide-react-native/icons/plus'
 import { memo, useEffect, useRef, useState, type ReactElement, type RefObject } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { View, type ScrollView } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import type { Pet } from '../../database/schema/pets'
 import { useActivePet, useCurrentPets } from '../../hooks/pets/use-pet-list'
 import { useUpdateSettings } from '../../hooks/settings/use-settings'
 import { Chip } from '../ui/Chip'
+import { ChipRow } from '../ui/ChipRow'
 import { IconButton } from '../ui/IconButton'
 import { SPECIES_ICONS } from './species-icons'
 
@@ -74,13 +75,7 @@ export function PetSwitcher({
     activePet && activePet.archivedAt !== null ? [activePet, ...currentPets] : currentPets
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="-mx-4 shrink-0 grow-0"
-      contentContainerClassName="items-center gap-2 px-4"
-    >
+    <ChipRow ref={scrollViewRef}>
       <View role="radiogroup" aria-label={t('common.tabs.Pets')} className="flex-row gap-2">
         {pets.map(pet => (
           <PetChip
@@ -97,6 +92,6 @@ export function PetSwitcher({
         label={t('pets.addPet')}
         onPress={() => navigation.navigate('PetForm')}
       />
-    </ScrollView>
+    </ChipRow>
   )
 }
