@@ -11,7 +11,7 @@ import { markErrorHandled } from '../use-error-handler'
 import { useLocalMutation } from '../use-local-data'
 
 type DuplicateAnswer = 'confirm' | 'create' | 'cancel'
-export type SubmissionOutcome = 'reported' | 'confirmed' | 'edited' | 'drafted'
+type SubmissionOutcome = 'reported' | 'confirmed' | 'edited' | 'drafted'
 
 export interface DuplicatePrompt {
   hazard: Hazard

@@ -8,7 +8,7 @@ const SESSION_STORAGE_KEY = 'session'
 export const SERVER_CACHE_STORAGE_KEY = 'server-cache'
 
 const sessionSchema = authSessionSchema.extend({ email: z.string() })
-export type Session = z.infer<typeof sessionSchema>
+type Session = z.infer<typeof sessionSchema>
 
 const getSessionCache = memoizeByContext((): { session?: Session | null } => ({}))
 

@@ -22,7 +22,7 @@ const OVERSCAN_SCALE = 1.2
 
 type ClusterLevel = Supercluster<{ pin: MapPin }, { hasHazard: boolean }>
 
-export interface PinIndex {
+interface PinIndex {
   getLevel(zoom: number): ClusterLevel
   unclusteredPins: MapPin[]
   circlePins: MapPin[]
