@@ -122,6 +122,10 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         {
+          selector: "MemberExpression[property.name='toSorted']",
+          message: 'Hermes has no Array.prototype.toSorted. Sort a copy.',
+        },
+        {
           selector: `JSXAttribute[name.name=/[cC]lassName$/] Literal[value=${WEB_ONLY_CLASS}]`,
           message: 'This class has no effect on native. Use gap, fontVariant or numberOfLines.',
         },

@@ -3,6 +3,7 @@ import { savePet } from '@patiyol/mobile/src/services/pets/save-pet'
 import { recordDoses } from '@patiyol/mobile/src/services/vaccines/dose-records'
 import { applyProtocol } from '@patiyol/mobile/src/services/vaccines/vaccine-items'
 import { addMonths } from '@patiyol/shared'
+import { writeFile } from 'node:fs/promises'
 import sharp from 'sharp'
 import { extractText } from 'unpdf'
 import { expect, expectAccessible, test } from './support/fixtures'
@@ -70,7 +71,7 @@ test('acceptance 12: the exported PDF lists the microchip and every dose', async
   const file = await waitForSharedFile(device)
   expect(file.fileName).toMatch(/^[\w-]+\.pdf$/)
   expect(file.mimeType).toBe('application/pdf')
-  await test.info().attach(file.fileName, { body: Buffer.from(file.bytes) })
+  await writeFile(test.info().outputPath(file.fileName), file.bytes)
   const { text: pageTexts } = await extractText(new Uint8Array(file.bytes))
   const text = pageTexts.join('\n')
   expect(text).toContain('Şeker Çağrı <b>Paşa & Işık')

@@ -12,7 +12,9 @@ test('acceptance 1: a guest adds a dog on a fresh install, offline', async ({ la
   await page.getByRole('button', { name: /^Birth date:/ }).click()
   await pickDateTime('2026-12-16')
   await page.getByRole('button', { name: 'Save pet' }).click()
-  await expect(page.getByRole('button', { name: 'Save pet' })).toBeHidden()
+  await expect(page.getByRole('button', { name: 'Apply protocol' })).toBeVisible()
+  await page.getByRole('button', { name: 'Close' }).click()
+  await expect(page.getByText('Dog · 12 weeks')).toBeVisible()
   await expect(page.getByRole('alert')).toHaveCount(0)
 
   await reloadApp()

@@ -1,4 +1,4 @@
-import { MAX_EVERY_N, REPEAT_KINDS } from '@patiyol/shared'
+import { dealSchema, MAX_EVERY_N, REPEAT_KINDS } from '@patiyol/shared'
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core'
 import { createSelectSchema } from 'drizzle-zod'
 import { z } from 'zod'
@@ -74,7 +74,7 @@ export const BACKUP_TABLES = {
     },
     10
   ),
-  savedDeals: defineTable(savedDeals, { deal: z.looseObject({ id: z.string() }) }),
+  savedDeals: defineTable(savedDeals, { deal: dealSchema.pick({ id: true, url: true }) }),
 }
 
 export type BackupTableName = keyof typeof BACKUP_TABLES

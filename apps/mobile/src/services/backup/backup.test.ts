@@ -83,7 +83,11 @@ async function addRecords(context, { input, text, isArchived, doseCount, routes 
   const { id: petId } = await addPet(context, input)
   await context.database.write(async db => {
     await insertVaccineItems(db, [{ id: petId, petId, customName: text, startDate: '2027-01-01' }])
-    await upsertSavedDeal(db, { id: petId, deal: { id: petId, partner: text }, savedAt: 1 })
+    await upsertSavedDeal(db, {
+      id: petId,
+      deal: { id: petId, partner: text, url: null },
+      savedAt: 1,
+    })
     for (const [index, route] of routes.entries()) {
       const pottyPins = route
         .flat()

@@ -119,8 +119,8 @@ function createSections(
       title: t('exportFiles.document.plannedDoses'),
       emptyText,
       columns: [
-        [labels.vaccine, 40],
-        [labels.dueDate, 32],
+        [labels.vaccine, 37],
+        [labels.dueDate, 35],
         [labels.dose, 28],
       ],
       rowGroups: [
@@ -136,8 +136,8 @@ function createSections(
       title: t('exportFiles.document.givenDoses'),
       emptyText,
       columns: [
-        [labels.vaccine, 40],
-        [labels.givenDate, 16],
+        [labels.vaccine, 37],
+        [labels.givenDate, 19],
         [labels.vet, 27],
         [labels.batch, 17],
       ],
