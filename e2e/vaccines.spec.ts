@@ -87,7 +87,12 @@ test('acceptance 4: a dose due in 10 days notifies on days 3, 9 and 10 at 09:00'
   await getButton(page, /^Due date/).click()
   await pickDateTime('2027-03-20')
   await page.getByRole('radio', { name: 'Repeating' }).click()
+  await page.getByLabel('Interval').fill('0')
+  await getButton(page, 'Save').click()
+  await expect(getVisibleText(page, 'Please fix the marked fields.')).toBeVisible()
   await expectAccessible(page)
+  await page.getByRole('radio', { name: 'Once' }).click()
+  await expect(getVisibleText(page, 'Please fix the marked fields.')).toBeHidden()
   await getButton(page, 'Save').click()
 
   await getButton(page, /^Notifications are off/).click()
@@ -160,7 +165,7 @@ test('a six-year-old cat with three booklet dates gets no kitten doses', async (
 
   await openTab(page, 'Health')
   await expect(getButton(page, /^(HCPCh|Rabies|FeLV)/)).toHaveText([
-    /Rabies.*1 Mar.*9 days late/,
+    /Rabies.*1\sMar.*9 days late/,
     /HCPCh.*14 Sep/,
     /FeLV.*5 Oct/,
   ])

@@ -44,14 +44,13 @@ export function VaccineRow({ schedule, hasProgress = true }: VaccineRowProps): R
   const status = getDoseStatus(nextDose.dueDate, today)
   const seriesLabel = getSeriesLabel(t, schedule, nextDose)
   const label = seriesLabel ?? getItemLabel(t, schedule)
+  const dateText = formatShortDate(nextDose.dueDate, today).replaceAll(' ', '\u00A0')
   return (
     <ListRow
       icon={getVaccineIcon(item.protocolKey)}
       tone={STATUS_TONES[status]}
       title={getVaccineName(t, item)}
-      subtitle={
-        status === 'scheduled' ? label : `${label} · ${formatShortDate(nextDose.dueDate, today)}`
-      }
+      subtitle={status === 'scheduled' ? label : `${label} · ${dateText}`}
       trailing={<DueBadge dueDate={nextDose.dueDate} />}
       onPress={() => navigation.navigate('VaccineDetail', { itemId: item.id })}
     >

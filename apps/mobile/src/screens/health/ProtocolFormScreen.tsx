@@ -9,6 +9,7 @@ import { Screen } from '../../components/ui/Screen'
 import { AgeGroupQuestion } from '../../components/vaccines/AgeGroupQuestion'
 import { ProtocolChecklist } from '../../components/vaccines/ProtocolChecklist'
 import { ScheduleFormLoader, type PetSchedules } from '../../components/vaccines/ScheduleFormLoader'
+import { useFormRevalidation } from '../../hooks/forms/use-form-revalidation'
 import { useZodForm } from '../../hooks/forms/use-zod-form'
 import { useToday } from '../../hooks/use-clock'
 import { useLocalMutation } from '../../hooks/use-local-data'
@@ -41,12 +42,14 @@ function ProtocolForm({
   const [hasBirthDate] = useState(pet.birthDate !== null)
   const items = PROTOCOLS[pet.species]
   const appliedKeys = schedules.map(({ item }) => item.protocolKey)
-  const { control, handleSubmit } = useZodForm(createProtocolFormSchema(t, hasBirthDate), {
+  const form = useZodForm(createProtocolFormSchema(t, hasBirthDate), {
     protocolKeys: getDefaultProtocolKeys(items, appliedKeys),
     ageGroup: null,
     ageCount: '',
     ageUnit: 'weeks',
   })
+  useFormRevalidation(form)
+  const { control, handleSubmit } = form
   const { errors, isSubmitSuccessful } = useFormState({ control })
 
   async function submitForm(onSaved: () => void): Promise<void> {
@@ -75,7 +78,7 @@ function ProtocolForm({
             />
           )}
           <Button
-            variant="tonal"
+            variant="outline"
             label={t('vaccines.add.booklet')}
             onPress={() => submitForm(onOpenBooklet)}
           />
