@@ -222,3 +222,14 @@ test('a puppy’s late second shot moves the third', async ({ launchApp }) => {
     await expect(getVisibleText(page, '10 days late')).toBeVisible()
   })
 })
+
+for (const timeZone of ['America/Bogota', 'Pacific/Auckland']) {
+  test(`a birth date entered in ${timeZone} stays on its day`, async ({ launchApp }) => {
+    const { page, pickDateTime } = await launchApp({ timeZone, pets: [{}] })
+    await getButton(page, /^Birthday/).click()
+    await getButton(page, /^Birth date/).click()
+    await pickDateTime('2020-05-07')
+    await getButton(page, 'Save pet').click()
+    await expect(getButton(page, /^Birthday.*Turns 7 on 7 May/)).toBeVisible()
+  })
+}
