@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright'
-import { test as baseTest, expect, type Page } from '@playwright/test'
+import { test as baseTest, expect, type Locator, type Page } from '@playwright/test'
 import { SIMULATED_WRITE_ERROR } from '../../dev/fakes/sqlite-faults'
 import { launchPreviewApp, type LaunchedApp, type LaunchOptions } from './launch-app'
 import { startPreviewServer, type PreviewServer } from './preview-server'
@@ -46,4 +46,9 @@ export async function expectAccessible(page: Page): Promise<void> {
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`))
   expect(descriptions, 'axe violations').toEqual([])
+}
+
+/** Excludes the control panel and the screens that are mounted below the current one. */
+export function getVisibleText(page: Page, text: string | RegExp): Locator {
+  return page.locator('#phone-screen').getByText(text).filter({ visible: true })
 }
