@@ -1,6 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import type { TFunction } from 'i18next'
-import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form'
+import {
+  get,
+  set,
+  useForm,
+  type DefaultValues,
+  type Resolver,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { z } from 'zod'
 
@@ -20,6 +27,23 @@ function translateIssue(t: TFunction, issue: z.core.$ZodRawIssue): string {
   return t('common.validation.invalid')
 }
 
+// Metro resolves @hookform/resolvers to CommonJS, which bundles zod and react-hook-form twice.
+function createResolver<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  t: TFunction
+): Resolver<Input, unknown, Output> {
+  return values => {
+    const result = schema.safeParse(values, { error: issue => translateIssue(t, issue) })
+    if (result.success) return { values: result.data, errors: {} }
+    const errors = {}
+    for (const { path, code, message } of result.error.issues) {
+      const name = path.join('.') || 'form'
+      if (!get(errors, name)) set(errors, name, { type: code, message })
+    }
+    return { values: {}, errors }
+  }
+}
+
 /** A check without its own `error` text gets a translated message for its kind. */
 export function useZodForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
@@ -27,7 +51,7 @@ export function useZodForm<Input extends FieldValues, Output>(
 ): UseFormReturn<Input, unknown, Output> {
   const { t } = useTranslation()
   return useForm({
-    resolver: zodResolver(schema, { error: issue => translateIssue(t, issue) }),
+    resolver: createResolver(schema, t),
     defaultValues,
   })
 }
