@@ -30,8 +30,7 @@ interface RenderOptions extends SeedOptions {
 
 const errors: string[] = []
 
-/** Returns the console errors and crash reports so far, which then no longer fail the test. */
-export function takeErrors(): string[] {
+function takeErrors(): string[] {
   return errors.splice(0)
 }
 
