@@ -13,6 +13,8 @@ const SPEED_SAMPLE_COUNT = 31
 const MIN_MOVING_SPEED_MPS = 0.2
 /** A larger step would cut the corners of a walk with many turns. */
 const MIN_STEP_M = 2
+/** Slower progress, as a share of the walker's recent speed, is a stop with drift. */
+const MIN_SPEED_RATIO = 1 / 3
 
 /** A linked list, newest first, so that the immutable reducer appends in constant time. */
 export interface PathNode extends RoutePoint {
@@ -29,6 +31,8 @@ interface SegmentFilter {
   position: Coordinates
   /** Speeds implied by recent fixes. Stops are left out, so that walking on is not throttled. */
   speedsMps: readonly number[]
+  /** The reported speed integrated since the last node. Infinity when a speed was unknown. */
+  reportedDistanceM: number
   outliers: readonly LocationFix[]
 }
 
@@ -55,6 +59,7 @@ function startSegment(previous: PathNode | null, fix: LocationFix): Track {
       lastAcceptedFix: fix,
       position: { lat, lng },
       speedsMps: [],
+      reportedDistanceM: 0,
       outliers: [],
     },
     lastUsableFixMs: t,
@@ -73,10 +78,10 @@ function addOutlier(path: PathNode, filter: SegmentFilter, fix: LocationFix): Tr
   return outliers.reduce(addFix, { ...EMPTY_TRACK, path: isSpurious ? firstNode.previous : path })
 }
 
-/** While the receiver reports no speed, movement within the fix's accuracy is drift. */
-function getMinStepM({ speedMps, accuracyM }: LocationFix, movingStepM: number): number {
-  const isStationary = speedMps !== null && speedMps >= 0 && speedMps < MIN_MOVING_SPEED_MPS
-  return isStationary ? accuracyM : movingStepM
+/** 0 at rest. An unknown speed is Infinity, because it rules out no movement. */
+function getReportedSpeedMps({ speedMps }: LocationFix): number {
+  if (speedMps === null || speedMps < 0) return Infinity
+  return speedMps < MIN_MOVING_SPEED_MPS ? 0 : speedMps
 }
 
 function appendNode(path: PathNode, { lat, lng, t }: RoutePoint, minStepM: number): PathNode {
@@ -102,16 +107,28 @@ function extendSegment(path: PathNode, filter: SegmentFilter, fix: LocationFix):
   // The position follows the fix no faster than the walker has been moving, within a bounded lag.
   const offsetM = getDistanceM(filter.position, fix)
   const gain = Math.min(1, intervalS / (SMOOTHING_S_PER_ACCURACY_M * fix.accuracyM))
-  const limitedStepM = Math.min(offsetM * gain, getMedian(speedsMps) * intervalS)
+  const medianSpeedMps = getMedian(speedsMps)
+  const limitedStepM = Math.min(offsetM * gain, medianSpeedMps * intervalS)
   const stepM = Math.max(limitedStepM, offsetM - MAX_FIX_ACCURACY_M)
   const position = interpolatePosition(filter.position, fix, offsetM > 0 ? stepM / offsetM : 0)
+
+  // Movement within the fix's accuracy is drift, unless both its pace and the receiver confirm it.
+  const reportedSpeedMps = getReportedSpeedMps(fix)
+  const reportedDistanceM = filter.reportedDistanceM + reportedSpeedMps * intervalS
+  const progressMps = (getDistanceM(path, position) * SECOND_MS) / (fix.t - path.t)
+  const isWalking =
+    progressMps >= MIN_SPEED_RATIO * medianSpeedMps &&
+    reportedSpeedMps > 0 &&
+    reportedDistanceM >= MIN_STEP_M / 2
+  const nextPath = appendNode(path, { ...position, t: fix.t }, isWalking ? MIN_STEP_M : Math.max(MIN_STEP_M, fix.accuracyM))
   return {
-    path: appendNode(path, { ...position, t: fix.t }, getMinStepM(fix, MIN_STEP_M)),
+    path: nextPath,
     filter: {
       firstNode: filter.firstNode,
       lastAcceptedFix: fix,
       position,
       speedsMps,
+      reportedDistanceM: nextPath === path ? reportedDistanceM : 0,
       outliers: [],
     },
     lastUsableFixMs: fix.t,
@@ -132,7 +149,8 @@ export function addFix(track: Track, fix: LocationFix): Track {
 export function endSegment(track: Track): Track {
   if (!track.path || !track.filter) return track
   const fix = track.filter.lastAcceptedFix
-  return { ...track, path: appendNode(track.path, fix, getMinStepM(fix, 0)), filter: null }
+  const minStepM = getReportedSpeedMps(fix) > 0 ? 0 : fix.accuracyM
+  return { ...track, path: appendNode(track.path, fix, minStepM), filter: null }
 }
 
 export function measureWalk(fixes: readonly LocationFix[]): { distanceM: number } {
