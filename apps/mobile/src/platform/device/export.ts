@@ -4,15 +4,16 @@ import { Share } from 'react-native'
 import type { Printer, Sharing } from '../export'
 import { moveFile, resolveFile } from './files'
 
-const A4_SIZE_PT = { width: 595, height: 842 }
+/** In points. Only iOS reads `margins`, and its renderer can ignore the margin of CSS `@page`. */
+const A4_PAGE = { width: 595, height: 842, margins: { top: 36, right: 36, bottom: 36, left: 36 } }
 
 export const printer: Printer = {
   async renderPdf(html, destination) {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_PT })
+    const { uri } = await printToFileAsync({ html, ...A4_PAGE })
     await moveFile(uri, destination)
   },
   async printHtml(html) {
-    await printAsync({ html, ...A4_SIZE_PT }).catch((error: { code?: string }) => {
+    await printAsync({ html, ...A4_PAGE }).catch((error: { code?: string }) => {
       // iOS rejects when the user closes the dialog.
       if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error
     })
