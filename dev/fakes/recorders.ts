@@ -80,6 +80,7 @@ export function createFakeRecorders(
       links: {
         openUrl: async url => appendRecord('openedUrls', url),
         openAppSettings: async () => appendRecord('openedUrls', 'app-settings:'),
+        openLocationSettings: async () => appendRecord('openedUrls', 'location-settings:'),
         openExactAlarmSettings:
           store.getState().os === 'android'
             ? async () => appendRecord('openedUrls', 'exact-alarm-settings:')

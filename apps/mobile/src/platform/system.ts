@@ -36,6 +36,8 @@ export interface CrashReporter {
 export interface Links {
   openUrl(url: string): Promise<void>
   openAppSettings(): Promise<void>
+  /** The system's location switch. iOS has no public link to it, and opens the app's settings. */
+  openLocationSettings(): Promise<void>
   /** Android 12 and later; null elsewhere. */
   openExactAlarmSettings: (() => Promise<void>) | null
   /** Delivers incoming `patiyol://` URLs, starting with the launch URL. */

@@ -2,7 +2,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { usePlatform } from '../../hooks/use-service-context'
-import type { AccessProblem } from '../../hooks/walks/use-walk-access'
+import { openAccessSettings, type AccessProblem } from '../../hooks/walks/use-walk-access'
 import { Banner } from '../ui/Banner'
 
 export function AccessProblemBanner({ problem }: { problem: AccessProblem }): ReactElement {
@@ -14,7 +14,7 @@ export function AccessProblemBanner({ problem }: { problem: AccessProblem }): Re
       icon={MapPinOff}
       message={t(`walks.access.${problem}.title`)}
       detail={t(`walks.access.${problem}.message`)}
-      onPress={() => links.openAppSettings()}
+      onPress={() => openAccessSettings(links, problem)}
     />
   )
 }

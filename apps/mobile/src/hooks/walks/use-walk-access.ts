@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import type { LocationAccess } from '../../platform/location'
+import type { Links } from '../../platform/system'
 import { requestConfirmation } from '../../store/overlay-store'
 import { useLocationAccess } from '../location/use-location-access'
 import { usePlatform } from '../use-service-context'
@@ -17,6 +18,10 @@ function getAccessProblem(access: LocationAccess | undefined): AccessProblem | n
   return !access || access === 'granted' || access === 'undetermined' ? null : access
 }
 
+export function openAccessSettings(links: Links, problem: AccessProblem): Promise<void> {
+  return problem === 'disabled' ? links.openLocationSettings() : links.openAppSettings()
+}
+
 export function useWalkAccess(): WalkAccess {
   const { t } = useTranslation()
   const { links } = usePlatform()
@@ -32,7 +37,7 @@ export function useWalkAccess(): WalkAccess {
       confirmLabel: t('common.openSettings'),
       cancelLabel: t('common.notNow'),
     })
-    if (shouldOpenSettings) await links.openAppSettings()
+    if (shouldOpenSettings) await openAccessSettings(links, problem)
     return false
   }
   return { access, problem: getAccessProblem(access), ensureAccess }

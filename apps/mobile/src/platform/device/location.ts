@@ -51,6 +51,8 @@ function isTracking(): Promise<boolean> {
 export const location: LocationProvider = {
   getAccess,
   async requestAccess() {
+    // Android pauses the app for every request, and tracking cannot start until it has resumed.
+    if ((await getAccess()) === 'granted') return 'granted'
     await Location.requestForegroundPermissionsAsync()
     const access = await getAccess()
     return access === 'undetermined' ? 'denied' : access

@@ -56,6 +56,10 @@ async function openExactAlarmSettings(): Promise<void> {
 export const links: Links = {
   openUrl: async url => void (await Linking.openURL(url)),
   openAppSettings: () => Linking.openSettings(),
+  async openLocationSettings() {
+    if (Platform.OS === 'android') await startActivityAsync(ActivityAction.LOCATION_SOURCE_SETTINGS)
+    else await Linking.openSettings()
+  },
   openExactAlarmSettings:
     Platform.OS === 'android' && Platform.Version >= MIN_EXACT_ALARM_API_LEVEL
       ? openExactAlarmSettings

@@ -32,19 +32,20 @@ async function endWalk() {
 }
 
 test.each([
-  ['denied', 'Location access is off'],
-  ['approximate', 'Precise location is off'],
-  ['disabled', 'Your phone’s location is off'],
-])('%s location is explained, with a link to the settings', async (locationAccess, title) => {
-  const { platform } = await renderApp({ pets: [{}], locationAccess, url: 'patiyol://walk' })
-  await expectText(title)
-  await pressControl('Start walk')
-  await pressControl('Open settings')
-  await waitFor(() =>
-    expect(platform.controls.getRecordings().openedUrls).toEqual(['app-settings:'])
-  )
-  expect(await platform.location.isTracking()).toBe(false)
-})
+  ['denied', 'Location access is off', 'app-settings:'],
+  ['approximate', 'Precise location is off', 'app-settings:'],
+  ['disabled', 'Your phone’s location is off', 'location-settings:'],
+])(
+  '%s location is explained, with a link to the settings',
+  async (locationAccess, title, expectedUrl) => {
+    const { platform } = await renderApp({ pets: [{}], locationAccess, url: 'patiyol://walk' })
+    await expectText(title)
+    await pressControl('Start walk')
+    await pressControl('Open settings')
+    await waitFor(() => expect(platform.controls.getRecordings().openedUrls).toEqual([expectedUrl]))
+    expect(await platform.location.isTracking()).toBe(false)
+  }
+)
 
 test('the live screen has pins with Undo, mute, recentre, a weak-signal state and a return bar', async () => {
   const controls = await renderLiveWalk()
