@@ -30,9 +30,10 @@ export async function createStoryCard(
 ): Promise<FileLocation> {
   const { platform, i18n } = context
   const { files, graphics } = platform
-  const [bold, semiBold, photoUri] = await Promise.all([
+  const [bold, semiBold, fallback, photoUri] = await Promise.all([
     graphics.loadAssetBytes(FONT_ASSETS.Inter_700Bold),
     graphics.loadAssetBytes(FONT_ASSETS.Inter_600SemiBold),
+    graphics.fallbackFontAsset ? graphics.loadAssetBytes(graphics.fallbackFontAsset) : null,
     photo && files.getUri(photo),
     graphics.loadSkia(),
     removeOldCards(context),
@@ -56,7 +57,7 @@ export async function createStoryCard(
     ],
     routeLines: areEndsHidden ? hideRouteEnds(walk.route) : walk.route,
     photo: photo && photoUri ? await files.readBytes(photo) : null,
-    fonts: { bold, semiBold },
+    fonts: { bold, semiBold, fallback },
   })
   const path = `${STORY_DIRECTORY}/${platform.createUuid()}/patiyol-${date}.jpg`
   await files.writeFile({ root: 'cache', path }, bytes)

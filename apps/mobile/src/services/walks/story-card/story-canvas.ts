@@ -13,7 +13,7 @@ import { STORY_HEIGHT_PX, STORY_WIDTH_PX, type StoryContent } from './story-layo
 
 interface TextSpan {
   text: string
-  font: keyof StoryContent['fonts']
+  font: 'bold' | 'semiBold'
   size: number
   color: string
 }
@@ -51,6 +51,7 @@ export function createStoryCanvas(fonts: StoryContent['fonts']): StoryCanvas {
   registerResource(surface)
   const fontProvider = registerResource(Skia.TypefaceFontProvider.Make())
   for (const [familyName, bytes] of Object.entries(fonts)) {
+    if (!bytes) continue
     const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(bytes))
     if (!typeface) throw new Error(`cannot decode the font ${familyName}`)
     fontProvider.registerFont(typeface, familyName)
@@ -71,7 +72,11 @@ export function createStoryCanvas(fonts: StoryContent['fonts']): StoryCanvas {
   ): SkParagraph {
     const builder = Skia.ParagraphBuilder.Make({ maxLines, ellipsis: '…' }, fontProvider)
     for (const { text, font, size, color } of spans) {
-      builder.pushStyle({ fontFamilies: [font], fontSize: size * scale, color: Skia.Color(color) })
+      builder.pushStyle({
+        fontFamilies: [font, 'fallback'],
+        fontSize: size * scale,
+        color: Skia.Color(color),
+      })
       builder.addText(text).pop()
     }
     const paragraph = registerResource(builder.build())

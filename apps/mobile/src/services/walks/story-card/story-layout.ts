@@ -11,7 +11,7 @@ export interface StoryContent {
   routeLines: Coordinates[][]
   /** An encoded image. */
   photo: Uint8Array | null
-  fonts: Record<'bold' | 'semiBold', Uint8Array>
+  fonts: { bold: Uint8Array; semiBold: Uint8Array; fallback: Uint8Array | null }
 }
 
 export interface Box extends PlanePoint {
