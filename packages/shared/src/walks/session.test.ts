@@ -133,19 +133,22 @@ describe('distance', () => {
   test.each([
     ['unknown', () => null],
     ['noisy', second => (second % 4 ? 0.1 : 0.3)],
-  ])('3 m of drift during a 5-minute stop is not counted when the speed is %s', (_, getSpeedMps) => {
-    const fixes = Array.from({ length: 501 }, (_, second) => {
-      const stoppedS = Math.min(Math.max(second - 100, 0), 300)
-      const driftM = 3 * Math.sin((2 * Math.PI * stoppedS) / 100)
-      return {
-        ...offsetPosition(DEFAULT_POSITION, driftM, 1.25 * (second - stoppedS)),
-        t: second * 1000,
-        accuracyM: 6,
-        speedMps: stoppedS % 300 > 0 ? getSpeedMps(second) : 1.25,
-      }
-    })
-    expect(measureWalk(fixes).distanceM).toBeCloseTo(250, -1)
-  })
+  ])(
+    '3 m of drift during a 5-minute stop is not counted when the speed is %s',
+    (_, getSpeedMps) => {
+      const fixes = Array.from({ length: 501 }, (_, second) => {
+        const stoppedS = Math.min(Math.max(second - 100, 0), 300)
+        const driftM = 3 * Math.sin((2 * Math.PI * stoppedS) / 100)
+        return {
+          ...offsetPosition(DEFAULT_POSITION, driftM, 1.25 * (second - stoppedS)),
+          t: second * 1000,
+          accuracyM: 6,
+          speedMps: stoppedS % 300 > 0 ? getSpeedMps(second) : 1.25,
+        }
+      })
+      expect(measureWalk(fixes).distanceM).toBeCloseTo(250, -1)
+    }
+  )
 
   test('alternating between a walk and a run loses no distance', () => {
     let northM = 0

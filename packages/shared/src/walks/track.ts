@@ -120,7 +120,11 @@ function extendSegment(path: PathNode, filter: SegmentFilter, fix: LocationFix):
     progressMps >= MIN_SPEED_RATIO * medianSpeedMps &&
     reportedSpeedMps > 0 &&
     reportedDistanceM >= MIN_STEP_M / 2
-  const nextPath = appendNode(path, { ...position, t: fix.t }, isWalking ? MIN_STEP_M : Math.max(MIN_STEP_M, fix.accuracyM))
+  const nextPath = appendNode(
+    path,
+    { ...position, t: fix.t },
+    isWalking ? MIN_STEP_M : Math.max(MIN_STEP_M, fix.accuracyM)
+  )
   return {
     path: nextPath,
     filter: {
