@@ -13,20 +13,21 @@ export function toLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng }
 }
 
+/** Key it by `contentKey` too: Android does not redraw a marker whose content only changes colour. */
 export function NativeMarker({ marker }: { marker: MapMarker }): ReactElement {
-  const { contentKey, onPress } = marker
-  const [paintedKey, setPaintedKey] = useState<string | null>(null)
+  const { onPress } = marker
+  const [isPainted, setIsPainted] = useState(false)
   useEffect(() => {
-    const timer = setTimeout(() => setPaintedKey(contentKey), MARKER_PAINT_DURATION_MS)
+    const timer = setTimeout(() => setIsPainted(true), MARKER_PAINT_DURATION_MS)
     return () => clearTimeout(timer)
-  }, [contentKey])
+  }, [])
 
   return (
     <Marker
       coordinate={toLatLng(marker)}
       anchor={CENTER_ANCHOR}
       zIndex={marker.zIndex}
-      tracksViewChanges={paintedKey !== contentKey}
+      tracksViewChanges={!isPainted}
       stopPropagation
       accessibilityLabel={marker.accessibilityLabel}
       accessibilityRole={onPress ? 'button' : 'image'}

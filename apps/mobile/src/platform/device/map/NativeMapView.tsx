@@ -96,7 +96,7 @@ function ThemedMap({
           line => line.points.length > 1 && <NativePolyline key={line.id} polyline={line} />
         )}
         {markers?.map(marker => (
-          <NativeMarker key={marker.id} marker={marker} />
+          <NativeMarker key={`${marker.id}:${marker.contentKey}`} marker={marker} />
         ))}
       </MapView>
     </View>
