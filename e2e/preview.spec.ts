@@ -56,6 +56,7 @@ test('a reload keeps the records, the photos and the state of the phone', async 
 
   await page.getByRole('button', { name: 'Add your first pet' }).click()
   await page.getByRole('textbox', { name: 'Name' }).fill('Boncuk')
+  await page.getByRole('radio', { name: 'Dog' }).click()
   await pickFiles(() => page.getByRole('button', { name: /photo/i }).first().click(), {
     name: 'boncuk.png',
     mimeType: 'image/png',

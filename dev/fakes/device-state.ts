@@ -40,6 +40,8 @@ export interface DeviceState {
   /** In the order in which they were added. */
   pendingNotifications: { request: NotificationRequest; hasAlarm: boolean }[]
   deliveredNotifications: NotificationRequest[]
+  /** The delivered notifications that are still in the tray. */
+  presentedNotifications: NotificationRequest[]
   peakPendingCount: number
   pushToken: string | null
   locationAccess: LocationAccess
@@ -74,6 +76,7 @@ export function createDeviceStore(
     notificationConfiguration: null,
     pendingNotifications: [],
     deliveredNotifications: [],
+    presentedNotifications: [],
     peakPendingCount: 0,
     pushToken: `${createUuid()}${createUuid()}`.replaceAll('-', ''),
     locationAccess: 'undetermined',

@@ -47,10 +47,17 @@ export function createFakeNotifications(
     return store.getState().pendingNotifications.filter(({ request }) => request.id !== id)
   }
 
+  function omitPresented(ids: string[]): NotificationRequest[] {
+    return store.getState().presentedNotifications.filter(({ id }) => !ids.includes(id))
+  }
+
   function deliverRequests(requests: NotificationRequest[]): void {
     const { notificationPermission, deliveredNotifications } = store.getState()
     if (notificationPermission !== 'granted') return
-    store.setState({ deliveredNotifications: [...deliveredNotifications, ...requests] })
+    store.setState({
+      deliveredNotifications: [...deliveredNotifications, ...requests],
+      presentedNotifications: [...omitPresented(requests.map(({ id }) => id)), ...requests],
+    })
   }
 
   function deliverContent(content: NotificationContent, soundPack: SoundPack): string {
@@ -106,6 +113,9 @@ export function createFakeNotifications(
     },
     cancelNotification: async id => store.setState({ pendingNotifications: omitPending(id) }),
     presentNotification: async (content, soundPack) => void deliverContent(content, soundPack),
+    listPresented: async () => store.getState().presentedNotifications,
+    dismissNotification: async id =>
+      store.setState({ presentedNotifications: omitPresented([id]) }),
     subscribeToResponses: responses.subscribe,
     getPushToken: async () => store.getState().pushToken,
   }
@@ -129,10 +139,12 @@ export function createFakeNotifications(
       if (actionId !== undefined && !actions.some(action => action.id === actionId)) {
         throw new Error(`category ${request.categoryId} has no action with id ${actionId}`)
       }
+      void adapter.dismissNotification(id)
       responses.emit({ notificationId: id, actionId: actionId ?? null, data: request.data })
     },
     tapPush(content) {
       const notificationId = deliverContent(content, 'system')
+      void adapter.dismissNotification(notificationId)
       responses.emit({ notificationId, actionId: null, data: content.data })
     },
   }

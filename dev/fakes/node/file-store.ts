@@ -22,6 +22,7 @@ export function createNodeFileStore(directory: string): FileStore {
     getUri: async file =>
       existsSync(resolvePath(file)) ? pathToFileURL(resolvePath(file)).href : null,
     readBytes,
+    readText: file => fs.readFile(resolvePath(file), 'utf8'),
     readBase64: file => fs.readFile(resolvePath(file), 'base64'),
     writeFile: async (file, content) => fs.writeFile(await prepareDestination(file), content),
     async openReader(file) {

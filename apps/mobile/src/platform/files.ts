@@ -22,6 +22,7 @@ export interface FileStore {
   /** A URI for an image view, or null when the file does not exist. */
   getUri(file: FileLocation): Promise<string | null>
   readBytes(file: FileLocation): Promise<Uint8Array>
+  readText(file: FileLocation): Promise<string>
   readBase64(file: FileLocation): Promise<string>
   writeFile(file: FileLocation, content: string | Uint8Array): Promise<void>
   openReader(file: FileLocation): Promise<FileReader>

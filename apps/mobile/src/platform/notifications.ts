@@ -54,6 +54,9 @@ export interface NotificationCenter {
   cancelNotification(id: string): Promise<void>
   /** Shows a notification at once, without using a pending slot. */
   presentNotification(content: NotificationContent, soundPack: SoundPack): Promise<void>
+  /** The notifications that are in the tray now. */
+  listPresented(): Promise<NotificationRequest[]>
+  dismissNotification(id: string): Promise<void>
   /** Starts with the response that launched the app. A response can be delivered twice. */
   subscribeToResponses(listener: (response: NotificationResponse) => void): Unsubscribe
   /** The native APNs or FCM token, or null when push is unavailable. */

@@ -54,7 +54,7 @@ export function NotificationSections({
             ? 'Move the clock past a pending notification to deliver it.'
             : 'Nothing is delivered until notifications are allowed.'
         }
-        items={state.deliveredNotifications.toReversed()}
+        items={state.presentedNotifications.toReversed()}
         renderItem={renderRequest}
       />
       <ListSection

@@ -42,6 +42,7 @@ export const browserFileStore: FileStore = {
     return url
   },
   readBytes: async file => new Uint8Array(await (await readBlob(file)).arrayBuffer()),
+  readText: async file => (await readBlob(file)).text(),
   async readBase64(file) {
     const bytes = await browserFileStore.readBytes(file)
     return btoa(Array.from(bytes, byte => String.fromCharCode(byte)).join(''))

@@ -32,6 +32,7 @@ export const files: FileStore = {
     return file.exists ? file.uri : null
   },
   readBytes: async location => resolveFile(location).bytes(),
+  readText: async location => resolveFile(location).text(),
   readBase64: async location => resolveFile(location).base64(),
   writeFile: async (location, content) => createEmptyFile(location).write(content),
   async openReader(location) {

@@ -94,6 +94,11 @@ export function createNotificationCenter(): NotificationCenter {
         trigger: { channelId: getChannelId(soundPack) },
       })
     },
+    listPresented: async () =>
+      (await Notifications.getPresentedNotificationsAsync()).map(({ request }) =>
+        fromNativeRequest(request)
+      ),
+    dismissNotification: Notifications.dismissNotificationAsync,
     subscribeToResponses(listener) {
       function handleResponse({
         notification,
