@@ -1,5 +1,7 @@
-import { toWallClockTime, type Clinic } from '@patiyol/shared'
+import { isDeepStrictEqual } from 'node:util'
+import { toCalendarDate, toWallClockTime, type Clinic } from '@patiyol/shared'
 import OpeningHours from 'opening_hours'
+import { getPossibleDayTypes, replaceHolidaySelectors } from './turkish-holidays'
 
 interface ClinicSchedule {
   openingHours: string | null
@@ -18,8 +20,8 @@ const CLOSED_STATE: OpeningState = { ...UNKNOWN_STATE, status: 'closed' }
 const parsedHoursCache = new Map<string, OpeningHours | null>()
 
 function parseOpeningHours(text: string, countryCode: string): OpeningHours | null {
-  // The library has no Turkish holidays, and would print an error on evaluating such a rule.
-  if (countryCode === 'tr' && /\b[PS]H\b/.test(text)) return null
+  // The library has no Turkish school holidays, and would print an error on evaluating the rule.
+  if (countryCode === 'tr' && /\bSH\b/.test(text)) return null
   // Turkish writes "24/7" as "7/24" or "24 saat", which the parser would read as a date or a time.
   const value = /^(7\s*[/x]\s*24|24 saat)( açık)?$/i.test(text) ? '24/7' : text
   // Coordinates are withheld: the parser would compute sunrise in the server's time zone.
@@ -50,7 +52,7 @@ function evaluateHours(hours: OpeningHours, localDate: Date): OpeningState {
   }
 }
 
-export function getOpeningState(schedule: ClinicSchedule, nowMs: number): OpeningState {
+function evaluateSchedule(schedule: ClinicSchedule, nowMs: number): OpeningState {
   const { openingHours, countryCode, timeZone } = schedule
   if (!openingHours) return UNKNOWN_STATE
   const key = `${countryCode}:${openingHours}`
@@ -66,4 +68,24 @@ export function getOpeningState(schedule: ClinicSchedule, nowMs: number): Openin
     parsedHoursCache.set(key, null)
     return UNKNOWN_STATE
   }
+}
+
+export function getOpeningState(schedule: ClinicSchedule, nowMs: number): OpeningState {
+  const { openingHours, countryCode, timeZone } = schedule
+  if (countryCode !== 'tr' || !openingHours?.includes('PH'))
+    return evaluateSchedule(schedule, nowMs)
+
+  // The library has no Turkish public holidays, so `PH` is resolved before parsing.
+  const [state = UNKNOWN_STATE, alternativeState = state] = getPossibleDayTypes(
+    toCalendarDate(nowMs, timeZone)
+  ).map(dayType =>
+    evaluateSchedule(
+      { ...schedule, openingHours: replaceHolidaySelectors(openingHours, dayType) },
+      nowMs
+    )
+  )
+  if (state.status !== alternativeState.status) return UNKNOWN_STATE
+  return isDeepStrictEqual(state, alternativeState)
+    ? state
+    : { ...UNKNOWN_STATE, status: state.status }
 }
