@@ -88,7 +88,7 @@ describe('sign-in', () => {
         { 'x-forwarded-for': address }
       )
     await requestFrom('2001:db8::1')
-    await queryRows("update rate_limits set points = 59 where key like 'codeRequestsPerClient%'")
+    await queryRows("update rate_limits set points = 199 where key like 'codeRequestsPerClient%'")
     expect(await requestFrom('2001:db8::2')).toBe('204')
     expect(await requestFrom('2001:db8::3')).toBe('429 rate_limited')
     expect(await requestFrom('2001:db8:1::3')).toBe('204')
@@ -168,6 +168,19 @@ it('deletes an account with all its data, except strays that have other caregive
     true,
   ])
   await waitUntil(() => expect(events.map(event => event.id)).toContain(hazard.id))
+})
+
+it('stops showing poison as reported gone when the only voter deletes their account', async () => {
+  const [reporter, voter] = [await createUser(), await createUser()]
+  const { id } = await reporter.getBody('POST /points', buildHazard({ hazardType: 'poison' }))
+  await voter.getBody(`PATCH /points/${id}`, { action: 'resolve' })
+  const { events } = await guest.recordEvents()
+  await voter.getBody('DELETE /account')
+  expect(await guest.getBody(`GET /points/${id}`)).toMatchObject({
+    active: true,
+    isReportedGone: false,
+  })
+  await waitUntil(() => expect(events).toContainEqual(expect.objectContaining({ id })))
 })
 
 it('erases each kind of data after the period that the privacy page states', async () => {

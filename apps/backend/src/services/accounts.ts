@@ -1,9 +1,10 @@
 import type { Account } from '@patiyol/shared'
-import { and, eq, inArray, ne, notExists, sql } from 'drizzle-orm'
+import { and, eq, ne, notExists } from 'drizzle-orm'
 import { runInTransaction } from '../database/connection'
-import { hazardVotes, points, strayCaregivers, strays, users } from '../database/schema'
+import { strayCaregivers, strays, users } from '../database/schema'
 import { requireFound } from '../errors'
 import type { DatabaseContext, ServiceContext, Viewer } from './context'
+import { deleteVotes } from './hazard-votes'
 import { findMapItems, getRemovalEventName } from './map-items'
 import { deleteUnusedMedia } from './media'
 
@@ -28,15 +29,7 @@ export async function deleteAccount(context: ServiceContext, email: string): Pro
     await transaction.select().from(strays).where(eq(strays.ownerId, user.id)).for('update')
     const items = await findMapItems(transaction, table => eq(table.ownerId, user.id))
 
-    const confirmedPointIds = transaction
-      .select({ id: hazardVotes.pointId })
-      .from(hazardVotes)
-      .where(and(eq(hazardVotes.userId, user.id), eq(hazardVotes.vote, 'confirm')))
-    await transaction
-      .update(points)
-      .set({ confirmationCount: sql`${points.confirmationCount} - 1` })
-      .where(and(inArray(points.id, confirmedPointIds), ne(points.ownerId, user.id)))
-
+    const votedHazards = await deleteVotes(transaction, user.id)
     const otherCaregivers = transaction
       .select()
       .from(strayCaregivers)
@@ -47,7 +40,7 @@ export async function deleteAccount(context: ServiceContext, email: string): Pro
 
     // Foreign keys cascade to everything else.
     await transaction.delete(users).where(eq(users.id, user.id))
-    return { userId: user.id, items }
+    return { userId: user.id, items: [...items, ...votedHazards] }
   })
   if (!deletion) return false
 

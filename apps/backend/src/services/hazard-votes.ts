@@ -1,7 +1,7 @@
 import { HAZARD_TTL_MS, type HazardVote } from '@patiyol/shared'
-import { eq } from 'drizzle-orm'
+import { and, eq, inArray, ne, sql, type SQL } from 'drizzle-orm'
 import type { Transaction } from '../database/connection'
-import { hazardVotes } from '../database/schema'
+import { hazardVotes, points } from '../database/schema'
 import { ApiError } from '../errors'
 import type { Viewer } from './context'
 import type { PointRow } from './point-queries'
@@ -48,6 +48,31 @@ export async function castVote(
     lastConfirmedAt: now,
     expiresAt: getHazardExpiry(now),
   }
+}
+
+/** Removes the account's votes from others' hazards and returns those. None is reopened. */
+export async function deleteVotes(transaction: Transaction, userId: string): Promise<PointRow[]> {
+  const lockedRows = await transaction
+    .select({ id: points.id })
+    .from(points)
+    .innerJoin(hazardVotes, eq(hazardVotes.pointId, points.id))
+    .where(and(eq(hazardVotes.userId, userId), ne(points.ownerId, userId)))
+    .orderBy(points.id)
+    .for('update', { of: points })
+  await transaction.delete(hazardVotes).where(eq(hazardVotes.userId, userId))
+  const countVotes = (vote: HazardVote): SQL =>
+    sql`(select count(*) from ${hazardVotes}
+      where ${hazardVotes.pointId} = ${points.id} and ${hazardVotes.vote} = ${vote}
+        and (${hazardVotes.vote} = 'resolve' or ${hazardVotes.userId} <> ${points.ownerId}))`
+  const pointIds = lockedRows.map(({ id }) => id)
+  return transaction
+    .update(points)
+    .set({
+      confirmationCount: countVotes('confirm'),
+      isReportedGone: sql`${points.isReportedGone} and ${countVotes('resolve')} > 0`,
+    })
+    .where(inArray(points.id, pointIds))
+    .returning()
 }
 
 export function getHazardExpiry(lastActivityAt: Date): Date {

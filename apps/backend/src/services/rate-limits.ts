@@ -9,8 +9,8 @@ import { hashText } from './hashing'
 // Limits per client are generous because mobile carriers put many phones behind one address.
 export const RATE_LIMITS = {
   codeRequestsPerEmail: { maxCount: 5, windowMs: HOUR_MS },
-  codeRequestsPerClient: { maxCount: 60, windowMs: HOUR_MS },
-  codeAttemptsPerClient: { maxCount: 120, windowMs: HOUR_MS },
+  codeRequestsPerClient: { maxCount: 200, windowMs: HOUR_MS },
+  codeAttemptsPerClient: { maxCount: 400, windowMs: HOUR_MS },
   dealCopiesPerClient: { maxCount: 60, windowMs: HOUR_MS },
   scansPerTag: { maxCount: MAX_TAG_SCANS_PER_HOUR, windowMs: HOUR_MS },
   writes: { maxCount: 120, windowMs: MINUTE_MS },
