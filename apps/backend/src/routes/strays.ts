@@ -8,8 +8,8 @@ import {
   addCaregiver,
   createStray,
   deleteStray,
-  editStray,
   removeCaregiver,
+  saveStray,
 } from '../services/strays'
 
 export function createStrayRouter(context: ServiceContext): Router {
@@ -30,7 +30,7 @@ export function createStrayRouter(context: ServiceContext): Router {
     .put('/strays/:id', async (request, response) => {
       const viewer = requireViewer(request)
       const input = editStraySchema.parse(request.body)
-      response.json(await editStray(context, viewer, parseItemId(request), input))
+      response.json(await saveStray(context, viewer, parseItemId(request), input))
     })
     .delete('/strays/:id', async (request, response) => {
       await deleteStray(context, requireViewer(request), parseItemId(request))

@@ -5,21 +5,21 @@ import { runInTransaction } from '../database/connection'
 import { devices, sessions } from '../database/schema'
 import type { DatabaseContext, Viewer } from './context'
 
+interface Device extends DeviceRegistration {
+  userId: string
+  geohash: string | null
+  updatedAt: string
+}
+
 export async function registerDevice(
   { database, clock }: DatabaseContext,
   { userId, sessionId }: Viewer,
   input: DeviceRegistration
-): Promise<DeviceRegistration> {
+): Promise<Device> {
   const { lat, lng, pushToken } = input
   const position = lat === null || lng === null ? null : roundDevicePosition({ lat, lng })
-  const registration = { ...input, ...position }
-  const values = {
-    ...registration,
-    userId,
-    sessionId,
-    geohash: position && encodeGeohash(position),
-    updatedAt: getInstant(clock),
-  }
+  const device = { ...input, ...position, userId, geohash: position && encodeGeohash(position) }
+  const values = { ...device, sessionId, updatedAt: getInstant(clock) }
   await runInTransaction(database, async transaction => {
     await transaction.select().from(sessions).where(eq(sessions.id, sessionId)).for('update')
     // A rotated token would otherwise keep an old position and receive duplicates.
@@ -31,5 +31,5 @@ export async function registerDevice(
       .values(values)
       .onConflictDoUpdate({ target: devices.pushToken, set: values })
   })
-  return registration
+  return { ...device, updatedAt: values.updatedAt.toISOString() }
 }

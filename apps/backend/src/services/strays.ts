@@ -65,7 +65,7 @@ async function updateStray(
   return current
 }
 
-export function editStray(
+function editStray(
   context: ServiceContext,
   viewer: Viewer,
   id: string,
@@ -75,7 +75,7 @@ export function editStray(
     if (!stray.canEdit) {
       throw new ApiError('forbidden', `only the creator or a caregiver may edit stray ${id}`)
     }
-    if (version !== stray.version) {
+    if (version !== undefined && version !== stray.version) {
       throw new ApiError(
         'version_conflict',
         `version must be ${stray.version}, received ${version}`
@@ -91,9 +91,23 @@ export function editStray(
     const position = isApproximate ? {} : { lat, lng, geohash: encodeGeohash({ lat, lng }) }
     await transaction
       .update(strays)
-      .set({ ...content, ...position, version: version + 1, updatedAt: now })
+      .set({ ...content, ...position, version: stray.version + 1, updatedAt: now })
       .where(eq(strays.id, id))
   })
+}
+
+/** An input without `version` creates the record when `id` is unused. */
+export async function saveStray(
+  context: ServiceContext,
+  viewer: Viewer,
+  id: string,
+  input: z.output<typeof editStraySchema>
+): Promise<Stray> {
+  const isNew =
+    input.version === undefined && (await context.database.$count(strays, eq(strays.id, id))) === 0
+  return isNew
+    ? createStray(context, viewer, { ...input, id })
+    : editStray(context, viewer, id, input)
 }
 
 export function addCaregiver(context: ServiceContext, viewer: Viewer, id: string): Promise<Stray> {

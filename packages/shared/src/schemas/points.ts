@@ -84,6 +84,8 @@ const basePointSchema = coordinatesSchema.extend({
   photoKey: z.string().nullable(),
   /** False for a resolved or expired hazard. Lists contain active points only. */
   active: z.boolean(),
+  /** Accounts other than the reporter whose vote is `confirm`. Only hazards take votes. */
+  confirmations: z.int().default(0),
   createdAt: isoInstantSchema,
   updatedAt: isoInstantSchema,
   isOwner: z.boolean(),
@@ -95,8 +97,6 @@ export const hazardSchema = basePointSchema.extend({
   kind: z.literal('hazard'),
   hazardType: z.enum(HAZARD_TYPES),
   radiusM: z.number(),
-  /** Accounts other than the reporter whose vote is `confirm`. */
-  confirmations: z.int(),
   lastConfirmedAt: isoInstantSchema.nullable(),
   expiresAt: isoInstantSchema,
   /** The latest vote is `resolve`. */

@@ -41,9 +41,10 @@ export const strayContentSchema = coordinatesSchema.extend({
 export const createStraySchema = strayContentSchema.extend({ id: uuidSchema })
 export type CreateStrayInput = z.input<typeof createStraySchema>
 
-/** `version` is that of the record on which the edit is based. */
-export const editStraySchema = strayContentSchema.extend({ version: z.int32().min(1) })
-export type EditStrayInput = z.input<typeof editStraySchema>
+/** `version` is that of the record on which the edit is based. Omit it to write unconditionally. */
+export const editStraySchema = strayContentSchema.extend({ version: z.int32().min(1).optional() })
+/** The app always sends `version`, so that it never overwrites a concurrent edit. */
+export type EditStrayInput = z.input<typeof editStraySchema> & { version: number }
 
 /** `lat` and `lng` are exact when `isCaregiver`, and otherwise the centre of `geohash`. */
 export const straySchema = coordinatesSchema.extend({
