@@ -1,6 +1,6 @@
 import { DAY_MS, encodeGeohash, getDistanceM, getGeohashCenter } from '@patiyol/shared'
 import fc from 'fast-check'
-import { describe, expect, it } from 'vitest'
+import { describe, expect, it, onTestFinished, vi } from 'vitest'
 import { insertDevices } from '../../../dev/backend/insert-devices'
 import { offsetPosition } from '../../../dev/backend/offset-position'
 import { findAlertRecipients } from '../src/services/pushes'
@@ -43,6 +43,19 @@ describe('strays', () => {
     expect(outcomes.toSorted()).toEqual(['200', '409 version_conflict'])
     expect(await user.getBody(`GET /strays/${stray.id}`)).toMatchObject({
       name: names[outcomes.indexOf('200')],
+      version: 2,
+    })
+  })
+
+  it('creates or replaces a record on a PUT without a version, but revives none with one', async () => {
+    const [creator, user] = [await createUser(), await createUser()]
+    const { id, ...content } = buildStray()
+    const route = `PUT /strays/${id}`
+    expect(await creator.getOutcome(route, { ...content, version: 1 })).toBe('404 not_found')
+    expect(await creator.getBody(route, content)).toMatchObject({ id, isCaregiver: true })
+    expect(await user.getOutcome(route, content)).toBe('403 forbidden')
+    expect(await creator.getBody(route, { ...content, neutered: 'yes' })).toMatchObject({
+      neutered: 'yes',
       version: 2,
     })
   })
@@ -166,7 +179,7 @@ describe('lost alerts', () => {
           .filter(device => getDistanceM(center, device) <= 5000)
           .map(({ token }) => token)
         expect(expectedTokens.length).toBeGreaterThan(0)
-        expect(recipients.map(({ pushToken }) => pushToken).sort()).toEqual(expectedTokens.sort())
+        expect(recipients.flatMap(group => group.pushTokens).sort()).toEqual(expectedTokens.sort())
       }),
       { endOnFailure: true }
     )
@@ -209,6 +222,19 @@ describe('tags', () => {
       { token: 'tablet', payload },
     ])
     expect((await owner.getBody(`GET /tags/${tagId}/scans`)).items).toMatchObject([scan])
+  })
+
+  it("sends a scan's push ahead of an alert's backlog", async () => {
+    await insertDevices(backend.context.database, Array(150).fill(MODA))
+    const owner = await createUserWithDevice('owner')
+    const { tagId } = await owner.getBody('POST /tags', buildTag())
+    const sendSpy = vi
+      .spyOn(backend.pushSender, 'send')
+      .mockImplementationOnce(() => guest.getBody(`POST /tags/${tagId}/scan`, scan))
+    onTestFinished(() => sendSpy.mockRestore())
+    await owner.getBody('POST /lost', buildAlert())
+    await getSentPushes()
+    expect(sendSpy.mock.calls.slice(0, 100).map(([token]) => token)).toContain('owner')
   })
 
   it('refuses the 11th scan in an hour, and never records a page view', async () => {

@@ -54,15 +54,13 @@ export function isWithinRadius(table: PositionColumns, center: Coordinates, radi
 }
 
 /**
- * Splits `isWithinRadius` into disjoint conditions, for a UNION ALL. PostgreSQL can answer a single
+ * Disjoint geohash ranges that cover the circle, for a UNION ALL. PostgreSQL can answer a single
  * range from a covering index, whereas an OR of ranges always reads the table.
  */
-export function getRadiusConditions(
-  table: PositionColumns,
+export function getCircleRangeConditions(
+  geohashColumn: Column,
   center: Coordinates,
   radiusM: number
 ): SQL[] {
-  return getRangeConditions(table.geohash, getCircleCells(center, radiusM)).map(
-    isInRange => sql`(${isInRange} and ${isWithinDistance(table, center, radiusM)})`
-  )
+  return getRangeConditions(geohashColumn, getCircleCells(center, radiusM))
 }

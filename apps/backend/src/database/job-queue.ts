@@ -27,7 +27,8 @@ export interface JobQueue {
   enqueueJobs<Name extends QueueName>(
     transaction: Transaction,
     name: Name,
-    payloads: JobPayloads[Name][]
+    payloads: JobPayloads[Name][],
+    options?: Pick<PgBoss.JobInsert, 'priority'>
   ): Promise<void>
   /** Handles one batch concurrently and returns its size. A job whose handler rejects is retried. */
   processBatch<Name extends QueueName>(name: Name, handleJob: JobHandler<Name>): Promise<number>
@@ -65,9 +66,9 @@ export async function startJobQueue(
   }
 
   return {
-    async enqueueJobs(transaction, name, payloads) {
+    async enqueueJobs(transaction, name, payloads, options) {
       if (payloads.length === 0) return
-      const jobs = payloads.map(data => ({ name, data, ...retryOptions }))
+      const jobs = payloads.map(data => ({ name, data, ...retryOptions, ...options }))
       await boss.insert(jobs, { db: toJobStore(transaction) })
     },
 

@@ -1,8 +1,8 @@
 import { LOST_ALERT_RADIUS_M, POISON_ALERT_RADIUS_M, type Coordinates } from '@patiyol/shared'
-import { and, eq, ne, not, notInArray, sql, type SQL } from 'drizzle-orm'
+import { and, eq, not, sql, type SQL } from 'drizzle-orm'
 import { UnregisteredTokenError } from '../adapters/push-sender'
 import type { QueryExecutor, Transaction } from '../database/connection'
-import { getRadiusConditions } from '../database/geo-conditions'
+import { getCircleRangeConditions, isWithinDistance } from '../database/geo-conditions'
 import type { JobPayloads } from '../database/job-queue'
 import { blocks, devices, lostAlerts, points } from '../database/schema'
 import type { ServiceContext } from './context'
@@ -13,45 +13,54 @@ import {
   type PushMessage,
 } from './push-messages'
 
-type Recipient = Pick<typeof devices.$inferSelect, 'pushToken' | 'platform' | 'language'>
+type PayloadVariant = Pick<typeof devices.$inferSelect, 'platform' | 'language'>
+
+interface RecipientGroup extends PayloadVariant {
+  pushTokens: string[]
+}
 
 interface AlertArea extends Coordinates {
   ownerId: string
   radiusM: number
 }
 
-async function selectRecipients(executor: QueryExecutor, conditions: SQL[]): Promise<Recipient[]> {
-  const queries = conditions.map(
-    condition => sql`select ${devices.pushToken} as "pushToken", ${devices.platform},
-      ${devices.language} from ${devices} where ${condition}`
-  )
-  return (await executor.execute<Recipient>(sql.join(queries, sql` union all `))).rows
+/** Aggregates in SQL, because a result row per device costs as much as the index scan itself. */
+async function selectRecipients(
+  executor: QueryExecutor,
+  deviceSource: SQL,
+  condition: SQL
+): Promise<RecipientGroup[]> {
+  // registerDeviceSchema accepts no space in a token.
+  const { rows } = await executor.execute<PayloadVariant & { tokens: string }>(sql`
+    select ${devices.platform}, ${devices.language}, string_agg(${devices.pushToken}, ' ') as tokens
+    from ${deviceSource} where ${condition} group by 1, 2`)
+  return rows.map(({ tokens, ...variant }) => ({ ...variant, pushTokens: tokens.split(' ') }))
 }
 
 /** Devices in the area, except those of the author and of accounts that blocked the author. */
 export function findAlertRecipients(
   executor: QueryExecutor,
   area: AlertArea
-): Promise<Recipient[]> {
-  const blockingUserIds = executor
-    .select({ id: blocks.userId })
-    .from(blocks)
-    .where(eq(blocks.blockedUserId, area.ownerId))
-  const isEligible = and(
-    ne(devices.userId, area.ownerId),
-    notInArray(devices.userId, blockingUserIds)
+): Promise<RecipientGroup[]> {
+  const rangeQueries = getCircleRangeConditions(devices.geohash, area, area.radiusM).map(
+    isInRange => sql`select push_token, platform, language, user_id, lat, lng
+      from ${devices} where ${isInRange}`
   )
+  const blockingUserIds = sql`array(
+    select ${blocks.userId} from ${blocks} where ${blocks.blockedUserId} = ${area.ownerId})`
   return selectRecipients(
     executor,
-    getRadiusConditions(devices, area, area.radiusM).map(isNear => sql`${isNear} and ${isEligible}`)
+    sql`(${sql.join(rangeQueries, sql` union all `)}) as ${devices}`,
+    sql`${isWithinDistance(devices, area, area.radiusM)}
+      and ${devices.userId} <> ${area.ownerId} and ${devices.userId} <> all(${blockingUserIds})`
   )
 }
 
-function toPushJobs(recipients: Recipient[], { url, texts }: PushMessage): JobPayloads['push'][] {
-  return recipients.map(({ pushToken, platform, language }) => ({
-    token: pushToken,
-    payload: { platform, ...texts[language], data: { url } },
-  }))
+function toPushJobs(groups: RecipientGroup[], { url, texts }: PushMessage): JobPayloads['push'][] {
+  return groups.flatMap(({ pushTokens, platform, language }) => {
+    const payload = { platform, ...texts[language], data: { url } }
+    return pushTokens.map(token => ({ token, payload }))
+  })
 }
 
 async function findActiveAlert(
@@ -90,8 +99,14 @@ export async function enqueueTagScanPushes(
   transaction: Transaction,
   tag: { id: string; ownerId: string; petName: string }
 ): Promise<void> {
-  const recipients = await selectRecipients(transaction, [eq(devices.userId, tag.ownerId)])
-  await jobQueue.enqueueJobs(transaction, 'push', toPushJobs(recipients, createTagScanMessage(tag)))
+  const recipients = await selectRecipients(
+    transaction,
+    sql`${devices}`,
+    eq(devices.userId, tag.ownerId)
+  )
+  const jobs = toPushJobs(recipients, createTagScanMessage(tag))
+  // The finder is with the pet now, so these go ahead of the backlog of an alert.
+  await jobQueue.enqueueJobs(transaction, 'push', jobs, { priority: 1 })
 }
 
 export async function deliverPush(
