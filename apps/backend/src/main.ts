@@ -28,7 +28,8 @@ async function runServer(): Promise<void> {
     mediaStorage: await createDirectoryMediaStorage(environment.MEDIA_DIRECTORY),
   })
   const signal = await new Promise(resolve => {
-    process.once('SIGINT', resolve).once('SIGTERM', resolve)
+    // npm forwards a signal that the process group also received. The repeat must not end the drain.
+    process.on('SIGINT', resolve).on('SIGTERM', resolve)
     logger.info({ url: server.url }, 'server listening')
   })
   logger.info({ signal }, 'server stopping')
