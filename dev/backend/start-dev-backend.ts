@@ -35,6 +35,8 @@ export async function startDevBackend({
 }: DevBackendOptions): Promise<DevBackend> {
   const mailSender = new FakeMailSender()
   const pushSender = new FakePushSender()
+  let releaseRequests = (): void => undefined
+  const seeded = new Promise<void>(resolve => (releaseRequests = resolve))
   const server = await startServer({
     ...options,
     host,
@@ -47,8 +49,13 @@ export async function startDevBackend({
     retryDelayS: 0,
     trustedProxies: ['loopback'],
     operator: { name: 'Patiyol', email: 'destek@patiyol.example' },
-    middleware: [createDevRouter(mailSender, pushSender)],
+    middleware: [
+      // A client that waits for /healthz must find the sample data complete.
+      (_request, _response, next) => void seeded.then(next),
+      createDevRouter(mailSender, pushSender),
+    ],
   })
   if (shouldSeed) await seedDatabase(server.context)
+  releaseRequests()
   return { ...server, mailSender, pushSender }
 }

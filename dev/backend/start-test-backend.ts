@@ -41,6 +41,8 @@ const CLEARED_TABLES = [
   'sign_in_codes',
   'bans',
   'rate_limits',
+  // Again, for the pushes of a fan-out that was in progress during the first deletion.
+  'pgboss.job',
 ]
 
 function runAdminCommand(databaseUrl: string, args: string[]): Promise<CommandResult> {

@@ -36,6 +36,23 @@ export function executeServerSql(statement: string): Promise<void> {
   return executeSql(replaceDatabaseName(getDevDatabaseUrl(), 'postgres'), statement)
 }
 
+/**
+ * Skips autovacuum workers, which only a superuser may signal. For the same reason,
+ * `DROP DATABASE ... WITH (FORCE)` fails for other roles while one is connected.
+ */
+export function terminateConnections(databaseName: string): Promise<void> {
+  return executeServerSql(
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = ${pg.escapeLiteral(databaseName)} and usename = current_user`
+  )
+}
+
+export function setConnectionsAllowed(databaseName: string, isAllowed: boolean): Promise<void> {
+  return executeServerSql(
+    `alter database ${pg.escapeIdentifier(databaseName)} allow_connections ${isAllowed}`
+  )
+}
+
 function createDatabase(name: string): Promise<void> {
   return executeServerSql(
     `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`
@@ -57,6 +74,10 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   return {
     name,
     url: replaceDatabaseName(getDevDatabaseUrl(), name),
-    drop: () => executeServerSql(`drop database if exists ${name} with (force)`),
+    async drop() {
+      await setConnectionsAllowed(name, false)
+      await terminateConnections(name)
+      await executeServerSql(`drop database ${name}`)
+    },
   }
 }

@@ -13,7 +13,11 @@ import {
   startLoopbackPushGateway,
   startLoopbackSmtpServer,
 } from '../../../dev/backend/loopback-services'
-import { createTemporaryDatabase, executeServerSql } from '../../../dev/backend/temporary-database'
+import {
+  createTemporaryDatabase,
+  setConnectionsAllowed,
+  terminateConnections,
+} from '../../../dev/backend/temporary-database'
 import { openDatabase } from '../src/database/connection'
 import { createLogger } from '../src/logger'
 import {
@@ -230,9 +234,7 @@ describe('faults', () => {
 
   it('answers 503 while its database connections are cut, and recovers each time', async () => {
     const { name } = temporaryDatabase
-    const allowConnections = isAllowed =>
-      executeServerSql(`alter database ${name} allow_connections ${isAllowed}`)
-    onTestFinished(() => allowConnections(true))
+    onTestFinished(() => setConnectionsAllowed(name, true))
     const user = await signIn()
     const [pushToken] = await insertDevices(database, [MODA])
     const { id } = await user.getBody('POST /points', buildHazard())
@@ -240,10 +242,8 @@ describe('faults', () => {
 
     // Two cuts would exhaust the event relay's pool if it leaked its connections.
     for (let index = 0; index < 2; index++) {
-      await allowConnections(false)
-      await executeServerSql(
-        `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}'`
-      )
+      await setConnectionsAllowed(name, false)
+      await terminateConnections(name)
       await waitUntil(async () =>
         expect(await createGuest().getOutcome('GET /healthz')).toBe('503 service_unavailable')
       )
@@ -251,7 +251,7 @@ describe('faults', () => {
       await expect(user.recordEvents()).rejects.toThrow('transport close')
 
       events.length = 0
-      await allowConnections(true)
+      await setConnectionsAllowed(name, true)
       await waitUntil(async () => {
         await queryRows('delete from rate_limits')
         await user.getBody(`PATCH /points/${id}`, { action: 'confirm' })
@@ -262,13 +262,14 @@ describe('faults', () => {
     await waitUntil(() => expect(gateway.notifications).toMatchObject([{ tokens: [pushToken] }]))
   })
 
-  it('finishes a request in progress on SIGTERM, and lets sockets reconnect elsewhere', async () => {
+  it('finishes a request in progress on a repeated SIGTERM, and lets sockets reconnect elsewhere', async () => {
     const { socket } = await createGuest().recordEvents()
     const disconnection = new Promise(resolve => socket.on('disconnect', resolve))
     let exitCodes
     smtp.handleConnection = async () => {
       exitCodes = stopProcesses()
       await disconnection
+      process.kill(processes[0].pid, 'SIGTERM')
     }
     expect(await createGuest().getOutcome('POST /auth/request', { email: 'ada@example.com' })).toBe(
       '204'
