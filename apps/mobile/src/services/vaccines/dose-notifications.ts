@@ -1,4 +1,10 @@
-import { addDays, getDaysBetween, type PlannedDose } from '@patiyol/shared'
+import {
+  addDays,
+  compareDates,
+  getDaysBetween,
+  type CalendarDate,
+  type PlannedDose,
+} from '@patiyol/shared'
 import type { i18n as I18n } from 'i18next'
 import { createFormatter } from '../../i18n/formatter'
 import type { NotificationContent } from '../../platform/notifications'
@@ -9,7 +15,7 @@ import {
   type NotificationSourceInput,
   type SourceNotification,
 } from '../notifications/notification-source'
-import { loadSchedules, type VaccineSchedule } from './vaccine-schedule'
+import { loadSchedules, needsAttention, type VaccineSchedule } from './vaccine-schedule'
 import { getSeriesLabel, getVaccineName } from './vaccine-text'
 
 const DOSE_NOTICES = [
@@ -59,40 +65,42 @@ function createOverdueSummary(
   schedules: VaccineSchedule[],
   { nowMs, today, timeZone }: ClockSnapshot
 ): SourceNotification[] {
-  const overdueItems = schedules.flatMap(schedule => {
+  const nextDoses = schedules.flatMap(schedule => {
     const dueDate = schedule.plannedDoses[0]?.dueDate
-    return dueDate && dueDate < today ? [{ schedule, dueDate }] : []
+    return dueDate ? [{ schedule, dueDate }] : []
   })
-  if (overdueItems.length === 0) return []
-  const oldest = overdueItems.reduce((first, second) =>
-    second.dueDate < first.dueDate ? second : first
-  )
+  nextDoses.sort((first, second) => compareDates(first.dueDate, second.dueDate))
+  const [oldest] = nextDoses
+  // Planned from a week before the due day, in case no sync runs after that day.
+  if (!oldest || !needsAttention(oldest.schedule, today)) return []
+  const url = getVaccineUrl(oldest.schedule)
 
   // Weeks count from the due date: counted from today, each sync would postpone the summary.
   const weekCount = Math.ceil(getDaysBetween(oldest.dueDate, today) / SUMMARY_INTERVAL_DAYS)
-  const firstDate = addDays(oldest.dueDate, weekCount * SUMMARY_INTERVAL_DAYS)
+  const firstDate = addDays(oldest.dueDate, Math.max(1, weekCount) * SUMMARY_INTERVAL_DAYS)
   const dates = [firstDate]
   if (getDeliveryTimestampMs(firstDate, timeZone) <= nowMs)
     dates.push(addDays(firstDate, SUMMARY_INTERVAL_DAYS))
 
-  function createContent(): NotificationContent {
-    const names = overdueItems
+  function createContent(deliveryDate: CalendarDate): NotificationContent {
+    const overdueDoses = nextDoses.filter(({ dueDate }) => dueDate < deliveryDate)
+    const names = overdueDoses
       .slice(0, MAX_SUMMARY_NAME_COUNT)
       .map(({ schedule }) => `${schedule.pet.name}: ${getVaccineName(i18n.t, schedule.item)}`)
       .join(', ')
-    const omittedCount = overdueItems.length - MAX_SUMMARY_NAME_COUNT
+    const omittedCount = overdueDoses.length - MAX_SUMMARY_NAME_COUNT
     return {
-      title: i18n.t('notifications.overdue.title', { count: overdueItems.length }),
+      title: i18n.t('notifications.overdue.title', { count: overdueDoses.length }),
       body:
         omittedCount > 0 ? i18n.t('notifications.overdue.more', { names, omittedCount }) : names,
-      data: { url: getVaccineUrl(oldest.schedule) },
+      data: { url },
     }
   }
 
   return dates.map(date => ({
     id: `overdue:${date}`,
     timestampMs: getDeliveryTimestampMs(date, timeZone),
-    createContent,
+    createContent: () => createContent(date),
   }))
 }
 
