@@ -9,6 +9,7 @@ test('acceptance 1: a guest adds a dog on a fresh install, offline', async ({ la
 
   await page.getByRole('button', { name: 'Add your first pet' }).click()
   await page.getByRole('textbox', { name: 'Name' }).fill('Zeytin')
+  await page.getByRole('radio', { name: 'Dog' }).click()
   await page.getByRole('button', { name: /^Birth date:/ }).click()
   await pickDateTime('2026-12-16')
   await page.getByRole('button', { name: 'Save pet' }).click()
@@ -36,6 +37,7 @@ test('the pet form keeps its input after invalid values, a failed write and Clos
   await saveButton.click()
   await expect(page.getByRole('alert')).toHaveText([
     'Please fill this in.',
+    'Please choose a species.',
     'A birth date can’t be in the future.',
     'Enter a weight above 0, up to 999 kg.',
     'Please fix the marked fields.',
@@ -44,8 +46,12 @@ test('the pet form keeps its input after invalid values, a failed write and Clos
   await expectAccessible(page)
 
   await page.getByRole('textbox', { name: 'Name' }).fill('<b>Tom & Co')
-  await page.getByRole('button', { name: 'Clear: Birth date' }).click()
+  await page.getByRole('radio', { name: 'Dog' }).click()
   await page.getByLabel('Weight (kg)').fill('4,5')
+  await page.getByRole('radio', { name: 'I’ll estimate' }).click()
+  await expect(page.getByRole('alert')).toHaveCount(0)
+  await page.getByRole('radio', { name: 'I know the date' }).click()
+  await page.getByRole('button', { name: 'Clear: Birth date' }).click()
   await device.failNextSqliteWrite('pets')
   await saveButton.click()
   await expect(page.getByText('Couldn’t save.')).toBeVisible()

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useWatch, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { AGE_UNITS } from '../../services/pets/pet-age'
 import type { PetFormValues } from '../../services/pets/pet-form'
-import { FormChoiceField, FormDateTimeField, FormTextField } from '../ui/FormFields'
+import { FormChoiceField, FormDateTimeField } from '../ui/FormFields'
+import { FormQuantityField } from '../ui/FormQuantityField'
 
 const AGE_MODES = ['birthDate', 'estimate'] as const
 
@@ -27,22 +27,15 @@ export function PetAgeFields({ control }: { control: Control<PetFormValues> }): 
           isClearable
         />
       ) : (
-        <View className="flex-row flex-wrap gap-3">
-          <FormTextField
-            control={control}
-            name="ageCount"
-            label={t('pets.fields.estimate')}
-            inputMode="decimal"
-            className="grow basis-28"
-          />
-          <FormChoiceField
-            control={control}
-            name="ageUnit"
-            label={t('pets.fields.ageUnit')}
-            options={AGE_UNITS.map(value => ({ value, label: t(`pets.ageUnits.${value}`) }))}
-            className="grow basis-52"
-          />
-        </View>
+        <FormQuantityField
+          control={control}
+          count={{ name: 'ageCount', label: t('pets.fields.estimate'), inputMode: 'decimal' }}
+          unit={{
+            name: 'ageUnit',
+            label: t('pets.fields.ageUnit'),
+            options: AGE_UNITS.map(value => ({ value, label: t(`pets.ageUnits.${value}`) })),
+          }}
+        />
       )}
     </>
   )

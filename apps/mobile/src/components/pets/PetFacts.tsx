@@ -27,16 +27,18 @@ export function PetFacts({ pet }: { pet: Pet }): ReactElement {
       </View>
       <ListCard>
         <DetailRow label={t('pets.fields.sex')} value={t(`pets.sexes.${pet.sex}`)} />
-        {pet.birthDate && !pet.isBirthDateEstimated && (
+        {pet.birthDate !== null && !pet.isBirthDateEstimated && (
           <DetailRow label={t('pets.fields.birthDate')} value={formatDate(pet.birthDate, 'long')} />
         )}
-        {pet.microchip && <DetailRow label={t('pets.fields.microchip')} value={pet.microchip} />}
-        {pet.contactPhone && (
+        {pet.microchip ? (
+          <DetailRow label={t('pets.fields.microchip')} value={pet.microchip} />
+        ) : null}
+        {pet.contactPhone ? (
           <DetailRow
             label={t('pets.fields.contactPhone')}
             value={formatPhoneNumber(pet.contactPhone)}
           />
-        )}
+        ) : null}
       </ListCard>
     </>
   )

@@ -12,7 +12,7 @@ import { PetAvatar } from './PetAvatar'
 export function PetPhotoField({ control }: { control: Control<PetFormValues> }): ReactElement {
   const { t } = useTranslation()
   const { pickers } = usePlatform()
-  const species = useWatch({ control, name: 'species' })
+  const species = useWatch({ control, name: 'species' }) ?? 'other'
   const { value: photo, onChange } = useController({ control, name: 'photo' }).field
 
   async function pickPhoto(): Promise<void> {

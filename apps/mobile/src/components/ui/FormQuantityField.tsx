@@ -4,6 +4,11 @@ import { View } from 'react-native'
 import type { ChoiceProps } from './choice'
 import { FormChoiceField, FormTextField } from './FormFields'
 
+const UNIT_CLASSES_BY_OPTION_COUNT: Record<number, string> = {
+  2: 'grow basis-32',
+  3: 'grow basis-52',
+}
+
 interface FormQuantityFieldProps<Values extends FieldValues> {
   control: Control<Values>
   count: { name: FieldPath<Values>; label: string; inputMode: 'numeric' | 'decimal' }
@@ -28,7 +33,7 @@ export function FormQuantityField<Values extends FieldValues>({
       <FormChoiceField
         {...unit}
         control={control}
-        className={unit.options.length > 2 ? 'grow basis-64' : 'grow basis-32'}
+        className={UNIT_CLASSES_BY_OPTION_COUNT[unit.options.length] ?? 'grow basis-64'}
       />
     </View>
   )

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next'
+import { useEffect } from 'react'
 import {
   get,
   set,
@@ -50,8 +51,18 @@ export function useZodForm<Input extends FieldValues, Output>(
   defaultValues: DefaultValues<Input>
 ): UseFormReturn<Input, unknown, Output> {
   const { t } = useTranslation()
-  return useForm({
+  const form = useForm({
     resolver: createResolver(schema, t),
     defaultValues,
   })
+  const { subscribe, trigger } = form
+  const { isSubmitted } = form.formState
+
+  // react-hook-form revalidates only the changed field, but a change can fix or hide another one.
+  useEffect(() => {
+    if (!isSubmitted) return undefined
+    return subscribe({ formState: { values: true }, callback: () => void trigger() })
+  }, [isSubmitted, subscribe, trigger])
+
+  return form
 }

@@ -46,6 +46,7 @@ export const pets = {
     removePhoto: 'Remove photo',
     ageModes: { birthDate: 'I know the date', estimate: 'I’ll estimate' },
     optionalDetails: 'Optional details',
+    missingSpecies: 'Please choose a species.',
     futureBirthDate: 'A birth date can’t be in the future.',
     invalidAge: 'Enter a number above 0, up to {{max}}.',
     invalidWeight: 'Enter a weight above 0, up to {{max}} kg.',
@@ -66,5 +67,5 @@ export const pets = {
     deleteMessage:
       'This permanently removes the vaccine records, reminders, walks and notifications, and switches off any QR tag or lost alert. To keep the records, archive instead.',
   },
-  archived: { title: 'Archived pets', badge: 'Archived' },
+  archived: { title: 'Archived pets' },
 } as const

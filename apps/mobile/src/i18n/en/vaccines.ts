@@ -162,6 +162,7 @@ export const vaccines = {
     chooseItem: 'Choose at least one.',
     futureDate: 'This date can’t be in the future.',
     beforeBirth: 'This is before the birth date. If that is wrong, correct it in the profile.',
+    duplicateDose: '{{name}} is already recorded on this date.',
     notEarlier: 'Choose a date before the last dose.',
     intervalCount: 'Enter a whole number from 1 to {{max}}.',
   },

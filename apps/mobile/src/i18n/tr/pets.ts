@@ -46,6 +46,7 @@ export const pets: Translation<typeof source> = {
     removePhoto: 'Fotoğrafı kaldır',
     ageModes: { birthDate: 'Tarihi biliyorum', estimate: 'Tahmini' },
     optionalDetails: 'İsteğe bağlı bilgiler',
+    missingSpecies: 'Dostunun türünü seç.',
     futureBirthDate: 'Doğum tarihi ileri bir tarih olamaz.',
     invalidAge: '0’dan büyük, en fazla {{max}} olan bir sayı yaz.',
     invalidWeight: 'Kilo 0’dan büyük, en fazla {{max}} kg olmalı.',
@@ -66,5 +67,5 @@ export const pets: Translation<typeof source> = {
     deleteMessage:
       'Aşı kayıtları, hatırlatmalar, yürüyüşler ve bildirimler kalıcı olarak silinir; varsa QR künye ve kayıp ilanı kapatılır. Kayıtları saklamak için arşivleyebilirsin.',
   },
-  archived: { title: 'Arşivdeki dostlar', badge: 'Arşivde' },
+  archived: { title: 'Arşivdeki dostlar' },
 }

@@ -165,6 +165,7 @@ export const vaccines: Translation<typeof source> = {
     chooseItem: 'En az birini seç.',
     futureDate: 'İleri bir tarih seçemezsin.',
     beforeBirth: 'Bu tarih doğumundan önce. Doğum tarihi yanlışsa profilinden düzelt.',
+    duplicateDose: '{{name}} bu tarihte zaten kayıtlı.',
     notEarlier: 'Son dozdan önceki bir tarih seç.',
     intervalCount: '1 ile {{max}} arasında bir tam sayı yaz.',
   },

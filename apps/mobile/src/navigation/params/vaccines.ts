@@ -1,5 +1,5 @@
 export interface VaccinesParams {
-  ProtocolForm: { petId: string }
+  ProtocolForm: { petId: string; isNewSpecies?: boolean }
   BookletForm: { petId: string }
   VaccineDetail: { itemId: string }
   /** Without `itemId`, a new custom vaccine. */

@@ -4,7 +4,6 @@ import { AppText } from '../../components/ui/AppText'
 import { FormScreen } from '../../components/ui/FormScreen'
 import { BookletEntryCard } from '../../components/vaccines/BookletEntryCard'
 import { ScheduleFormLoader } from '../../components/vaccines/ScheduleFormLoader'
-import { useFormRevalidation } from '../../hooks/forms/use-form-revalidation'
 import { useZodForm } from '../../hooks/forms/use-zod-form'
 import { useToday } from '../../hooks/use-clock'
 import { useUndoableMutation } from '../../hooks/vaccines/use-undoable-mutation'
@@ -31,7 +30,6 @@ function BookletForm({
   const form = useZodForm(createBookletFormSchema(t, schedules, useToday()), {
     entries: schedules.map(() => EMPTY_BOOKLET_ENTRY),
   })
-  useFormRevalidation(form)
 
   async function saveBooklet(values: BookletFormValues): Promise<void> {
     const doses = toBookletDoses(values, schedules)

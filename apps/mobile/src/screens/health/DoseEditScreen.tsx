@@ -30,7 +30,7 @@ function DoseEditForm({ navigation, dose, schedule }: DoseEditFormProps): ReactE
   const removeDose = useUndoableMutation(deleteDose)
   const [isDeleted, setIsDeleted] = useState(false)
   const form = useZodForm(
-    createDoseFormSchema(t, { birthDate: schedule.pet.birthDate, today: useToday() }),
+    createDoseFormSchema(t, [schedule], { birthDate: schedule.pet.birthDate, today: useToday() }),
     {
       givenDate: dose.givenDate,
       vet: dose.vet ?? '',

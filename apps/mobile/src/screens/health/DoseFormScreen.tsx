@@ -34,18 +34,21 @@ function DoseForm({
     ...schedules.filter(({ item }) => item.id === itemId),
     ...schedules.filter(({ item, plannedDoses }) => item.id !== itemId && plannedDoses.length > 0),
   ]
-  const form = useZodForm(createDoseFormSchema(t, { birthDate: pet.birthDate, today }), {
-    givenDate: isBackfill ? null : today,
-    vet: isBackfill ? '' : (latestVet ?? ''),
-    itemIds: itemId ? [itemId] : [],
-    details: Object.fromEntries(
-      candidates.map(({ item, history }) => [
-        item.id,
-        // Only the earliest dose's flag applies, so a backfilled dose inherits the earlier answer.
-        { batch: '', isBooster: history.some(({ dose }) => dose.isBooster) },
-      ])
-    ),
-  })
+  const form = useZodForm(
+    createDoseFormSchema(t, candidates, { birthDate: pet.birthDate, today }),
+    {
+      givenDate: isBackfill ? null : today,
+      vet: isBackfill ? '' : (latestVet ?? ''),
+      itemIds: itemId ? [itemId] : [],
+      details: Object.fromEntries(
+        candidates.map(({ item, history }) => [
+          item.id,
+          // Only the earliest dose's flag applies, so a backfilled dose inherits the earlier answer.
+          { batch: '', isBooster: history.some(({ dose }) => dose.isBooster) },
+        ])
+      ),
+    }
+  )
 
   return (
     <FormScreen

@@ -9,7 +9,6 @@ import { Screen } from '../../components/ui/Screen'
 import { AgeGroupQuestion } from '../../components/vaccines/AgeGroupQuestion'
 import { ProtocolChecklist } from '../../components/vaccines/ProtocolChecklist'
 import { ScheduleFormLoader, type PetSchedules } from '../../components/vaccines/ScheduleFormLoader'
-import { useFormRevalidation } from '../../hooks/forms/use-form-revalidation'
 import { useZodForm } from '../../hooks/forms/use-zod-form'
 import { useToday } from '../../hooks/use-clock'
 import { useLocalMutation } from '../../hooks/use-local-data'
@@ -24,6 +23,7 @@ import { applyProtocol } from '../../services/vaccines/vaccine-items'
 import { showToast } from '../../store/overlay-store'
 
 interface ProtocolFormProps extends PetSchedules {
+  isNewSpecies?: boolean
   onApplied: () => void
   onOpenBooklet: () => void
 }
@@ -31,6 +31,7 @@ interface ProtocolFormProps extends PetSchedules {
 function ProtocolForm({
   pet,
   schedules,
+  isNewSpecies,
   onApplied,
   onOpenBooklet,
 }: ProtocolFormProps): ReactElement {
@@ -43,12 +44,11 @@ function ProtocolForm({
   const items = PROTOCOLS[pet.species]
   const appliedKeys = schedules.map(({ item }) => item.protocolKey)
   const form = useZodForm(createProtocolFormSchema(t, hasBirthDate), {
-    protocolKeys: getDefaultProtocolKeys(items, appliedKeys),
+    protocolKeys: getDefaultProtocolKeys(items, appliedKeys, { isNewSpecies }),
     ageGroup: null,
     ageCount: '',
     ageUnit: 'weeks',
   })
-  useFormRevalidation(form)
   const { control, handleSubmit } = form
   const { errors, isSubmitSuccessful } = useFormState({ control })
 
@@ -115,12 +115,13 @@ export function ProtocolFormScreen({
   route,
 }: StackScreenProps<'ProtocolForm'>): ReactElement {
   const { t } = useTranslation()
-  const { petId } = route.params
+  const { petId, isNewSpecies } = route.params
   return (
     <ScheduleFormLoader title={t('vaccines.protocol.title')} petId={petId}>
       {data => (
         <ProtocolForm
           {...data}
+          isNewSpecies={isNewSpecies}
           onOpenBooklet={() => navigation.replace('BookletForm', { petId })}
           onApplied={() => {
             navigation.goBack()

@@ -6,7 +6,6 @@ import { FormScreen } from '../../components/ui/FormScreen'
 import { IntervalFields } from '../../components/vaccines/IntervalFields'
 import { ScheduleFormLoader } from '../../components/vaccines/ScheduleFormLoader'
 import type { Pet } from '../../database/schema/pets'
-import { useFormRevalidation } from '../../hooks/forms/use-form-revalidation'
 import { useZodForm } from '../../hooks/forms/use-zod-form'
 import { useToday } from '../../hooks/use-clock'
 import { useLocalMutation } from '../../hooks/use-local-data'
@@ -41,7 +40,6 @@ function VaccineForm({ pet, schedule, onSaved }: VaccineFormProps): ReactElement
     createVaccineFormSchema(t, { birthDate: pet.birthDate, today }),
     toVaccineFormValues(t, schedule, today)
   )
-  useFormRevalidation(form)
   const { control } = form
   const isGiven = useWatch({ control, name: 'progress' }) === 'given'
 

@@ -40,7 +40,7 @@ export function PetFormScreen({ navigation, route }: StackScreenProps<'PetForm'>
     const hasNewProtocol =
       savedPet.species !== pet?.species && PROTOCOLS[savedPet.species].length > 0
     if (hasNewProtocol && savedPet.archivedAt === null)
-      navigation.replace('ProtocolForm', { petId: savedPet.id })
+      navigation.replace('ProtocolForm', { petId: savedPet.id, isNewSpecies: true })
     else navigation.goBack()
   }
 

@@ -9,9 +9,21 @@ const TODAY = '2027-03-31'
 const i18n = createI18n('tr')
 
 function submitPetForm(pet, changes) {
-  const values = { ...toPetFormValues(pet, TODAY, createFormatter(i18n)), ...changes }
+  const values = {
+    ...toPetFormValues(pet, TODAY, createFormatter(i18n)),
+    species: 'cat',
+    ...changes,
+  }
   return toPetInput(createPetFormSchema(i18n.t, TODAY).parse(values), pet, TODAY)
 }
+
+test('a new pet has no default species', () => {
+  const values = toPetFormValues(null, TODAY, createFormatter(i18n))
+  expect(createPetFormSchema(i18n.t, TODAY).safeParse(values).error?.issues).toMatchObject([
+    { path: ['name'] },
+    { path: ['species'] },
+  ])
+})
 
 test('typed values are normalized', () => {
   expect(

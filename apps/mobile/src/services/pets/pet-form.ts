@@ -21,7 +21,8 @@ const MAX_AGE_COUNT = 120
 const fieldsSchema = z.object({
   photo: z.custom<FileLocation>().nullable(),
   name: z.string().trim().min(1).max(MAX_NAME_LENGTH),
-  species: z.enum(SPECIES),
+  /** Null until it is chosen: a default would give a cat a dog's protocol. */
+  species: z.enum(SPECIES).nullable(),
   sex: z.enum(SEXES),
   ageMode: z.enum(['birthDate', 'estimate']),
   birthDate: z.iso.date().nullable(),
@@ -50,6 +51,10 @@ export function isUnusualMicrochip(text: string): boolean {
 
 export function createPetFormSchema(t: TFunction, today: CalendarDate): typeof fieldsSchema {
   return fieldsSchema
+    .refine(({ species }) => species !== null, {
+      path: ['species'],
+      error: t('pets.form.missingSpecies'),
+    })
     .refine(
       ({ ageMode, birthDate }) => ageMode !== 'birthDate' || !birthDate || birthDate <= today,
       { path: ['birthDate'], error: t('pets.form.futureBirthDate') }
@@ -78,7 +83,7 @@ export function toPetFormValues(
   return {
     photo: pet?.photoPath ? getPhotoLocation(pet.photoPath) : null,
     name: pet?.name ?? '',
-    species: pet?.species ?? 'dog',
+    species: pet?.species ?? null,
     sex: pet?.sex ?? 'unknown',
     ageMode: age ? 'estimate' : 'birthDate',
     birthDate: pet?.birthDate ?? null,
@@ -106,6 +111,7 @@ function resolveBirthDate(
 }
 
 export function toPetInput(values: PetFormValues, pet: Pet | null, today: CalendarDate): PetInput {
+  if (values.species === null) throw new Error('values.species must be set, received null')
   const birthDate = resolveBirthDate(values, pet, today)
   return {
     photo: values.photo,

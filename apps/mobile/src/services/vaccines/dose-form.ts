@@ -8,6 +8,7 @@ import type { TFunction } from 'i18next'
 import { z } from 'zod'
 import type { DoseInput } from './dose-records'
 import { createSchedule, type VaccineSchedule } from './vaccine-schedule'
+import { getVaccineName } from './vaccine-text'
 
 const fieldsSchema = z.object({
   givenDate: z.iso.date().nullable(),
@@ -46,9 +47,19 @@ export function addFieldIssue(
   if (message) context.addIssue({ code: 'custom', path, message })
 }
 
-export function createDoseFormSchema(t: TFunction, limits: GivenDateLimits): typeof fieldsSchema {
+export function createDoseFormSchema(
+  t: TFunction,
+  schedules: readonly VaccineSchedule[],
+  limits: GivenDateLimits
+): typeof fieldsSchema {
   return fieldsSchema.superRefine(({ givenDate, itemIds }, context) => {
     addFieldIssue(context, ['givenDate'], getGivenDateError(t, givenDate, limits))
+    for (const { item, history } of schedules) {
+      if (itemIds.includes(item.id) && history.some(({ dose }) => dose.givenDate === givenDate)) {
+        const name = getVaccineName(t, item)
+        addFieldIssue(context, ['givenDate'], t('vaccines.validation.duplicateDose', { name }))
+      }
+    }
     if (itemIds.length === 0)
       addFieldIssue(context, ['itemIds'], t('vaccines.validation.chooseItem'))
   })

@@ -26,13 +26,17 @@ export function isEssentialItem({ label }: ProtocolItem): boolean {
   return label === 'core' || label === 'legal'
 }
 
-/** Once items have been applied, the optional ones that the owner left out stay unselected. */
+/**
+ * Once items have been applied, the optional ones that the owner left out stay unselected. With
+ * `isNewSpecies`, an applied item is one that the former species shares, such as rabies.
+ */
 export function getDefaultProtocolKeys(
   items: readonly ProtocolItem[],
-  appliedKeys: readonly (ProtocolKey | null)[]
+  appliedKeys: readonly (ProtocolKey | null)[],
+  { isNewSpecies = false }: { isNewSpecies?: boolean } = {}
 ): ProtocolKey[] {
   const remainingItems = items.filter(item => !appliedKeys.includes(item.key))
-  const isFirstApplication = remainingItems.length === items.length
+  const isFirstApplication = isNewSpecies || remainingItems.length === items.length
   return remainingItems
     .filter(item => (isFirstApplication ? item.isPreselected : isEssentialItem(item)))
     .map(item => item.key)

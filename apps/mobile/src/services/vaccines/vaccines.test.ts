@@ -6,6 +6,7 @@ import { selectPet } from '../../database/repositories/pets'
 import { selectLatestVet } from '../../database/repositories/vaccine-doses'
 import { savePet, setPetArchived, type PetInput } from '../pets/save-pet'
 import { createBookletFormSchema, EMPTY_BOOKLET_ENTRY, toBookletDoses } from './booklet-form'
+import { createDoseFormSchema } from './dose-form'
 import { deleteDose, editDose, endSeries, recordDoses, type DoseInput } from './dose-records'
 import {
   createProtocolFormSchema,
@@ -70,6 +71,23 @@ test('applying a protocol twice adds nothing twice and keeps the overrides', asy
 test('reopening a protocol does not reselect the optional items that were left out', () => {
   expect(getDefaultProtocolKeys(PROTOCOLS.dog, [null])).toHaveLength(5)
   expect(getDefaultProtocolKeys(PROTOCOLS.dog, ['rabies'])).toEqual(['dhppi'])
+})
+
+test('a dog corrected to a cat gets FeLV preselected, although rabies is already applied', () => {
+  expect(
+    getDefaultProtocolKeys(PROTOCOLS.cat, ['dhppi', 'rabies'], { isNewSpecies: true })
+  ).toEqual(['hcpch', 'felv'])
+})
+
+test('the dose form refuses a second dose of an item on the same date', async () => {
+  const { t, itemId, recordDose, listSchedules } = await createPatient(ADULT, ['rabies'])
+  await recordDose(TODAY)
+  const schema = createDoseFormSchema(t, await listSchedules(), { ...ADULT, today: TODAY })
+  const values = { givenDate: TODAY, vet: '', itemIds: [itemId], details: {} }
+  expect(schema.safeParse(values).error?.issues).toMatchObject([
+    { path: ['givenDate'], message: 'Rabies is already recorded on this date.' },
+  ])
+  expect(schema.safeParse({ ...values, givenDate: '2026-03-10' }).success).toBe(true)
 })
 
 test('without a birth date the age group is required, and an estimate selects the puppy series', async () => {

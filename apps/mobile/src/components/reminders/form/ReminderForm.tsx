@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import BellOff from 'lucide-react-native/icons/bell-off'
-import { useEffect, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -50,16 +50,9 @@ export function ReminderForm({ pet, reminder }: ReminderFormProps): ReactElement
     reminder ? toReminderFormValues(reminder) : getDefaultFormValues('med', today, t)
   )
   const form = useZodForm(createReminderFormSchema(t, reminder, clock), initialValues)
-  const { control, subscribe, trigger } = form
-  const { isSubmitted } = form.formState
+  const { control } = form
   const type = useWatch({ control, name: 'type' })
   const isMedicine = type === 'med'
-
-  // A schedule error can be fixed in another field than the one that shows it.
-  useEffect(() => {
-    if (!isSubmitted) return undefined
-    return subscribe({ formState: { values: true }, callback: () => void trigger() })
-  }, [isSubmitted, subscribe, trigger])
 
   function changeType(nextType: ReminderType): void {
     form.setValue('type', nextType, { shouldDirty: reminder !== null })
