@@ -1,20 +1,13 @@
 import { toTimestampMs } from '@patiyol/shared'
 import type { Page } from '@playwright/test'
 import type { DeviceDriver } from './support/app-driver'
-import { expect, expectAccessible, test } from './support/fixtures'
+import { expect, expectAccessible, getVisibleText, test } from './support/fixtures'
+import { getButton, openTab } from './support/vaccines'
 
 const parseTime = (time: string) => toTimestampMs(time, 'Europe/Istanbul')
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true })
-}
-
-function getVisibleText(page: Page, text: string | RegExp) {
-  return page.locator('#phone-screen').getByText(text).filter({ visible: true })
-}
-
 async function openReminderList(page: Page) {
-  await page.getByRole('tab', { name: 'Health' }).click()
+  await openTab(page, 'Health')
   await page.getByRole('radio', { name: 'Reminders' }).click()
 }
 

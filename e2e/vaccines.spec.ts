@@ -4,8 +4,8 @@ import {
   applyProtocol,
 } from '@patiyol/mobile/src/services/vaccines/vaccine-items'
 import { DAY_MS } from '@patiyol/shared'
-import { expect, expectAccessible, test } from './support/fixtures'
-import { getButton, getVisibleText, listPendingTimes, openTab } from './support/vaccines'
+import { expect, expectAccessible, getVisibleText, test } from './support/fixtures'
+import { getButton, listPendingTimes, openTab } from './support/vaccines'
 
 // Today is 10 March 2027.
 

@@ -7,10 +7,6 @@ export function getButton(scope: Page | Locator, name: string | RegExp): Locator
   return scope.getByRole('button', { name, exact: true })
 }
 
-export function getVisibleText(page: Page, text: string): Locator {
-  return page.getByText(text).filter({ visible: true })
-}
-
 export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name }).click()
 }
