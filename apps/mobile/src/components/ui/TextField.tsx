@@ -40,6 +40,8 @@ export function TextField({
           maxFontSizeMultiplier={2}
           placeholderTextColor={palette['on-surface-variant']}
           keyboardAppearance={themeName === 'oled' ? 'dark' : 'light'}
+          // A scrolling multiline input does not scroll the form, so iOS leaves it under the keyboard.
+          scrollEnabled={inputProps.multiline ? false : undefined}
           style={[
             INPUT_STYLE,
             { color: palette['on-surface'] },

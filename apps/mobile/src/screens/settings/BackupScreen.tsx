@@ -67,7 +67,7 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactE
       title={t('backup.title')}
       footer={
         <>
-          {errorMessage && (
+          {errorMessage !== null && (
             <Banner tone="error" message={errorMessage} detail={t('backup.unchanged')} />
           )}
           {progress ? (
