@@ -5,6 +5,7 @@ import type { NotificationRequest } from '../../platform/notifications'
 import { readClock } from '../../store/clock-store'
 import { memoizeByContext, type ServiceContext } from '../context'
 import { recordError } from '../crash-reports'
+import { dismissObsoleteNotifications } from './dismiss-notifications'
 import { configureNotifications } from './notification-configuration'
 import { buildNotificationRequests } from './notification-requests'
 
@@ -29,7 +30,7 @@ function isSameRequest(
   )
 }
 
-/** Attempts every operation, so that one refusal does not drop the requests after it. */
+/** Attempts every operation, so that one refusal does not drop the ones after it. */
 async function runOperations(operations: (() => Promise<void>)[]): Promise<void> {
   const errors: unknown[] = []
   for (const operation of operations)
@@ -87,7 +88,10 @@ export function syncNotifications(context: ServiceContext): Promise<void> {
   const state = getSyncState(context)
   state.queuedSync ??= state.enqueueTask(() => {
     state.queuedSync = null
-    return applyNotificationPlan(context)
+    return runOperations([
+      () => applyNotificationPlan(context),
+      () => dismissObsoleteNotifications(context),
+    ])
   })
   return state.queuedSync
 }

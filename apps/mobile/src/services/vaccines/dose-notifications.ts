@@ -53,7 +53,11 @@ function createDoseNotifications(
             vaccine: getVaccineName(i18n.t, schedule.item),
           }),
           body: seriesLabel ? `${seriesLabel} · ${body}` : body,
-          data: { url: getVaccineUrl(schedule) },
+          data: {
+            url: getVaccineUrl(schedule),
+            itemId: schedule.item.id,
+            doseNumber: String(dose.doseNumber),
+          },
         }
       },
     }
