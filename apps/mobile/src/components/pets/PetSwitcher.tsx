@@ -49,6 +49,7 @@ const PetChip = memo(function PetChip({
       <Chip
         role="radio"
         label={pet.name}
+        isTruncated
         accessibilityLabel={
           needsAttention ? t('pets.needsAttention', { name: pet.name }) : pet.name
         }

@@ -14,6 +14,8 @@ interface ChipProps {
   icon?: LucideIcon
   trailing?: ReactNode
   accessibilityLabel?: string
+  /** Limits a label that the user has typed to one short line. Any other label wraps. */
+  isTruncated?: boolean
 }
 
 export function Chip({
@@ -24,6 +26,7 @@ export function Chip({
   icon,
   trailing,
   accessibilityLabel,
+  isTruncated = false,
 }: ChipProps): ReactElement {
   const color = isSelected ? 'background' : 'on-surface'
   return (
@@ -34,12 +37,18 @@ export function Chip({
       haptic="selection"
       onPress={onPress}
       className={clsx(
-        'min-h-11 max-w-60 flex-row items-center justify-center gap-1.5 rounded-full border px-4',
+        'min-h-11 flex-row items-center justify-center gap-1.5 rounded-sheet border px-4',
+        isTruncated ? 'max-w-60' : 'max-w-full',
         isSelected ? 'border-on-surface bg-on-surface' : 'border-divider bg-surface'
       )}
     >
       {icon && <Icon icon={icon} color={color} size={16} />}
-      <AppText variant="smallStrong" color={color} numberOfLines={1} className="shrink">
+      <AppText
+        variant="smallStrong"
+        color={color}
+        numberOfLines={isTruncated ? 1 : undefined}
+        className="shrink"
+      >
         {label}
       </AppText>
       {trailing}
