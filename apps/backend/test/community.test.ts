@@ -112,6 +112,17 @@ describe('lost alerts', () => {
     )
   })
 
+  it('applies the corrections in a retry, without a second push', async () => {
+    const owner = await createUser()
+    await createUserWithDevice('neighbour', MODA)
+    const input = buildAlert({ contactPhone: PHONE })
+    const { expiresAt } = await owner.getBody('POST /lost', input)
+    const changes = { contactPhone: null, note: 'Red collar', ...offsetPosition(MODA, 300) }
+    await owner.getBody('POST /lost', { ...input, ...changes })
+    expect(await guest.getBody(`GET /lost/${input.id}`)).toMatchObject({ ...changes, expiresAt })
+    expect(await getSentPushes()).toHaveLength(1)
+  })
+
   it('allows one active alert per pet, for 14 days', async () => {
     const owner = await createUser()
     const { petId } = buildAlert()

@@ -1,4 +1,6 @@
+import { isDeepStrictEqual } from 'node:util'
 import {
+  encodeGeohash,
   getLostAlertStatus,
   LOST_ALERT_RADIUS_M,
   LOST_ALERT_TTL_MS,
@@ -10,7 +12,7 @@ import {
 import { and, desc, eq, gt, lte, not, or, type SQL } from 'drizzle-orm'
 import type { z } from 'zod'
 import { getInstant } from '../adapters/clock'
-import { runInTransaction, type QueryExecutor } from '../database/connection'
+import { runInTransaction, type QueryExecutor, type Transaction } from '../database/connection'
 import { isWithinRadius } from '../database/geo-conditions'
 import { lostAlerts } from '../database/schema'
 import { ApiError, requireFound } from '../errors'
@@ -20,6 +22,7 @@ import { attachMedia } from './media'
 import { consumeRateLimit } from './rate-limits'
 
 type LostAlertRow = typeof lostAlerts.$inferSelect
+type AlertInput = z.output<typeof createLostAlertSchema>
 
 function toLostAlert(row: LostAlertRow, viewer: Viewer | null, now: Date): LostAlert {
   const isOwner = row.ownerId === viewer?.userId
@@ -104,13 +107,31 @@ export async function expireAlerts(
     .where(and(condition, eq(lostAlerts.status, 'active'), lte(lostAlerts.expiresAt, now)))
 }
 
+/**
+ * After a lost response, the owner may change the form before retrying, for example to withhold
+ * the phone number. `changedRows` holds the row before and after, since its cell can differ.
+ */
+async function applyCorrections(
+  transaction: Transaction,
+  storedRow: LostAlertRow,
+  { lat, lng, note, contactPhone, photoKey }: AlertInput
+): Promise<{ row: LostAlertRow; changedRows: LostAlertRow[] }> {
+  const changes = { lat, lng, geohash: encodeGeohash({ lat, lng }), note, contactPhone, photoKey }
+  const row = { ...storedRow, ...changes }
+  if (storedRow.status !== 'active' || isDeepStrictEqual(row, storedRow)) {
+    return { row: storedRow, changedRows: [] }
+  }
+  await transaction.update(lostAlerts).set(changes).where(eq(lostAlerts.id, row.id))
+  return { row, changedRows: [storedRow, row] }
+}
+
 export async function createAlert(
   context: ServiceContext,
   viewer: Viewer,
-  input: z.output<typeof createLostAlertSchema>
+  input: AlertInput
 ): Promise<LostAlert> {
   const now = getInstant(context.clock)
-  const { row, isNew } = await runInTransaction(context.database, async transaction => {
+  const { row, changedRows } = await runInTransaction(context.database, async transaction => {
     // The unique index on active alerts goes by the stored status.
     await expireAlerts(transaction, now, eq(lostAlerts.ownerId, viewer.userId))
     await attachMedia(transaction, viewer, [input.photoKey], now)
@@ -126,19 +147,22 @@ export async function createAlert(
     if (insertedRow) {
       await consumeRateLimit(transaction, 'lostAlerts', viewer.userId)
       await context.jobQueue.enqueueJobs(transaction, 'fan-out', [{ kind: 'lost', id: input.id }])
-      return { row: insertedRow, isNew: true }
+      return { row: insertedRow, changedRows: [insertedRow] }
     }
     const [storedRow] = await transaction
       .select()
       .from(lostAlerts)
       .where(eq(lostAlerts.id, input.id))
+      .for('update')
     if (!storedRow) {
       throw new ApiError('alert_already_active', `pet ${input.petId} has an active alert`)
     }
     requireOwner(storedRow, viewer)
-    return { row: storedRow, isNew: false }
+    return applyCorrections(transaction, storedRow, input)
   })
-  if (isNew) context.eventPublisher.publishEvent('lost:new', { ...row, kind: 'lost' })
+  for (const changedRow of changedRows) {
+    context.eventPublisher.publishEvent('lost:new', { ...changedRow, kind: 'lost' })
+  }
   return toLostAlert(row, viewer, now)
 }
 
