@@ -63,6 +63,7 @@ async function createRouteCases(owner) {
     ['POST /points', forOwner(201), buildHazard({ id: hazard.id })],
     [`PUT /points/${hazard.id}`, forOwner(200), buildHazard(optionalFields), schemas.hazardSchema],
     [`PATCH /points/${hazard.id}`, forSignedIn(200), { action: 'confirm' }, schemas.hazardSchema],
+    [`DELETE /points/${hazard.id}/vote`, forSignedIn(200), undefined, schemas.hazardSchema],
     [`PATCH /points/${bowl.id}`, forSignedIn(200), { bowlStatus: 'empty' }, schemas.bowlSchema],
     [`DELETE /points/${bowl.id}`, forOwner(204)],
     [`GET /strays?geohash=${MODA_CELL}`, forSignedIn(200), undefined, schemas.strayListSchema],

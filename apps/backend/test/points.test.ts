@@ -257,3 +257,15 @@ describe('photos', () => {
     )
   })
 })
+
+it('withdraws a vote without confirming the hazard or restarting its 7 days', async () => {
+  const [reporter, voter] = [await createUser(), await createUser()]
+  const { id, expiresAt } = await reporter.getBody('POST /points', buildHazard())
+  const route = `DELETE /points/${id}/vote`
+  await voter.getBody(`PATCH /points/${id}`, { action: 'resolve' })
+  expect(await reporter.getBody(route)).toMatchObject({ active: false })
+  const expected = { active: true, isReportedGone: false, confirmations: 0, viewerVote: null }
+  expect(await voter.getBody(route)).toMatchObject({ ...expected, expiresAt })
+  await voter.getBody(`PATCH /points/${id}`, { action: 'confirm' })
+  expect(await voter.getBody(route)).toMatchObject(expected)
+})

@@ -9,7 +9,7 @@ import { requireViewer } from '../middleware/authentication'
 import { parseItemId } from '../middleware/request-values'
 import type { ServiceContext } from '../services/context'
 import { getPoint, listPoints } from '../services/point-queries'
-import { createPoint, deletePoint, editPoint, patchPoint } from '../services/points'
+import { createPoint, deletePoint, deleteVote, editPoint, patchPoint } from '../services/points'
 
 export function createPointRouter(context: ServiceContext): Router {
   return Router()
@@ -29,6 +29,9 @@ export function createPointRouter(context: ServiceContext): Router {
       const viewer = requireViewer(request)
       const input = patchPointSchema.parse(request.body)
       response.json(await patchPoint(context, viewer, parseItemId(request), input))
+    })
+    .delete('/points/:id/vote', async (request, response) => {
+      response.json(await deleteVote(context, requireViewer(request), parseItemId(request)))
     })
     .put('/points/:id', async (request, response) => {
       const viewer = requireViewer(request)

@@ -4,7 +4,7 @@ import { runInTransaction } from '../database/connection'
 import { strayCaregivers, strays, users } from '../database/schema'
 import { requireFound } from '../errors'
 import type { DatabaseContext, ServiceContext, Viewer } from './context'
-import { deleteVotes } from './hazard-votes'
+import { withdrawAllVotes } from './hazard-votes'
 import { findMapItems, getRemovalEventName } from './map-items'
 import { deleteUnusedMedia } from './media'
 
@@ -29,7 +29,7 @@ export async function deleteAccount(context: ServiceContext, email: string): Pro
     await transaction.select().from(strays).where(eq(strays.ownerId, user.id)).for('update')
     const items = await findMapItems(transaction, table => eq(table.ownerId, user.id))
 
-    const votedHazards = await deleteVotes(transaction, user.id)
+    const votedHazards = await withdrawAllVotes(transaction, user.id)
     const otherCaregivers = transaction
       .select()
       .from(strayCaregivers)

@@ -1,5 +1,5 @@
 import { HAZARD_TTL_MS, type HazardVote } from '@patiyol/shared'
-import { and, eq, inArray, ne, sql, type SQL } from 'drizzle-orm'
+import { and, eq, inArray } from 'drizzle-orm'
 import type { Transaction } from '../database/connection'
 import { hazardVotes, points } from '../database/schema'
 import { ApiError } from '../errors'
@@ -8,6 +8,28 @@ import type { PointRow } from './point-queries'
 import { consumeRateLimit } from './rate-limits'
 
 const POISON_RESOLVE_VOTE_COUNT = 2
+
+interface VoteCounts {
+  confirmationCount: number
+  resolveCount: number
+  hasQuorum: boolean
+}
+
+async function countVotes(transaction: Transaction, hazard: PointRow): Promise<VoteCounts> {
+  const votes = await transaction
+    .select()
+    .from(hazardVotes)
+    .where(eq(hazardVotes.pointId, hazard.id))
+
+  const resolverIds = votes.filter(row => row.vote === 'resolve').map(row => row.userId)
+  const confirmationCount = votes.filter(
+    row => row.vote === 'confirm' && row.userId !== hazard.ownerId
+  ).length
+  const hasQuorum =
+    resolverIds.length >= (hazard.hazardType === 'poison' ? POISON_RESOLVE_VOTE_COUNT : 1) ||
+    (confirmationCount === 0 && resolverIds.includes(hazard.ownerId))
+  return { confirmationCount, resolveCount: resolverIds.length, hasQuorum }
+}
 
 /** Stores the vote and returns the resulting changes to `hazard`, whose row must be locked. */
 export async function castVote(
@@ -21,18 +43,7 @@ export async function castVote(
     .insert(hazardVotes)
     .values({ pointId: hazard.id, userId, vote })
     .onConflictDoUpdate({ target: [hazardVotes.pointId, hazardVotes.userId], set: { vote } })
-  const votes = await transaction
-    .select()
-    .from(hazardVotes)
-    .where(eq(hazardVotes.pointId, hazard.id))
-
-  const resolverIds = votes.filter(row => row.vote === 'resolve').map(row => row.userId)
-  const confirmationCount = votes.filter(
-    row => row.vote === 'confirm' && row.userId !== hazard.ownerId
-  ).length
-  const hasQuorum =
-    resolverIds.length >= (hazard.hazardType === 'poison' ? POISON_RESOLVE_VOTE_COUNT : 1) ||
-    (confirmationCount === 0 && resolverIds.includes(hazard.ownerId))
+  const { confirmationCount, hasQuorum } = await countVotes(transaction, hazard)
 
   if (vote === 'resolve') {
     await consumeRateLimit(transaction, 'resolveVotes', userId)
@@ -50,29 +61,47 @@ export async function castVote(
   }
 }
 
-/** Removes the account's votes from others' hazards and returns those. None is reopened. */
-export async function deleteVotes(transaction: Transaction, userId: string): Promise<PointRow[]> {
-  const lockedRows = await transaction
-    .select({ id: points.id })
+/** Deletes the vote and returns the resulting changes to `hazard`, whose row must be locked. */
+export async function withdrawVote(
+  transaction: Transaction,
+  userId: string,
+  hazard: PointRow
+): Promise<Partial<PointRow>> {
+  const { rowCount } = await transaction
+    .delete(hazardVotes)
+    .where(and(eq(hazardVotes.pointId, hazard.id), eq(hazardVotes.userId, userId)))
+  if (!rowCount) return {}
+  const { confirmationCount, resolveCount, hasQuorum } = await countVotes(transaction, hazard)
+  return {
+    confirmationCount,
+    isReportedGone: hazard.isReportedGone && resolveCount > 0,
+    isResolved: hazard.isResolved && hasQuorum,
+  }
+}
+
+/** For account deletion, which reopens no hazard. Returns the hazards that had a vote. */
+export async function withdrawAllVotes(
+  transaction: Transaction,
+  userId: string
+): Promise<PointRow[]> {
+  const pointIds = transaction
+    .select({ id: hazardVotes.pointId })
+    .from(hazardVotes)
+    .where(eq(hazardVotes.userId, userId))
+  const hazards = await transaction
+    .select()
     .from(points)
-    .innerJoin(hazardVotes, eq(hazardVotes.pointId, points.id))
-    .where(and(eq(hazardVotes.userId, userId), ne(points.ownerId, userId)))
-    .orderBy(points.id)
-    .for('update', { of: points })
-  await transaction.delete(hazardVotes).where(eq(hazardVotes.userId, userId))
-  const countVotes = (vote: HazardVote): SQL =>
-    sql`(select count(*) from ${hazardVotes}
-      where ${hazardVotes.pointId} = ${points.id} and ${hazardVotes.vote} = ${vote}
-        and (${hazardVotes.vote} = 'resolve' or ${hazardVotes.userId} <> ${points.ownerId}))`
-  const pointIds = lockedRows.map(({ id }) => id)
-  return transaction
-    .update(points)
-    .set({
-      confirmationCount: countVotes('confirm'),
-      isReportedGone: sql`${points.isReportedGone} and ${countVotes('resolve')} > 0`,
-    })
     .where(inArray(points.id, pointIds))
-    .returning()
+    .orderBy(points.id)
+    .for('update')
+  for (const hazard of hazards) {
+    const changes = await withdrawVote(transaction, userId, hazard)
+    await transaction
+      .update(points)
+      .set({ ...changes, isResolved: hazard.isResolved })
+      .where(eq(points.id, hazard.id))
+  }
+  return hazards
 }
 
 export function getHazardExpiry(lastActivityAt: Date): Date {

@@ -13,7 +13,7 @@ import { runInTransaction, type Transaction } from '../database/connection'
 import { points } from '../database/schema'
 import { ApiError } from '../errors'
 import type { ServiceContext, Viewer } from './context'
-import { castVote, getHazardExpiry } from './hazard-votes'
+import { castVote, getHazardExpiry, withdrawVote } from './hazard-votes'
 import { getNewItemValues, requireOwner } from './map-items'
 import { attachMedia } from './media'
 import { getPoint, lockPoint, type PointRow } from './point-queries'
@@ -108,6 +108,17 @@ export function patchPoint(
     return 'action' in input
       ? castVote(transaction, viewer, row, input.action, now)
       : { bowlStatus: input.bowlStatus, bowlStatusAt: now }
+  })
+}
+
+export function deleteVote(
+  context: ServiceContext,
+  viewer: Viewer,
+  id: string
+): Promise<SharedPoint> {
+  return updatePoint(context, viewer, id, (transaction, row) => {
+    requireKind(row, 'hazard')
+    return withdrawVote(transaction, viewer.userId, row)
   })
 }
 
