@@ -1,5 +1,5 @@
-import { replaceDealCatalog } from '@patiyol/mobile/src/database/repositories/deals'
 import type { ServiceContext } from '@patiyol/mobile/src/services/context'
+import { writeDealCatalog } from '@patiyol/mobile/src/services/deals/deal-catalog-file'
 import { addDays, DEAL_CATEGORIES, type CalendarDate, type Deal } from '@patiyol/shared'
 
 const CITIES = ['', 'İstanbul', 'Ankara', '', 'İzmir', 'Şanlıurfa', 'Iğdır']
@@ -32,15 +32,13 @@ export function createSampleDeal(overrides: Partial<Deal> = {}): Deal {
 }
 
 /** Fills the cache as a download would. */
-export function cacheDeals({ database, platform }: ServiceContext, deals: Deal[]): Promise<void> {
-  return database.write(db =>
-    replaceDealCatalog(db, {
-      deals,
-      etag: null,
-      appVersion: platform.appInfo.version,
-      fetchedAtMs: platform.clock.getTimestampMs(),
-    })
-  )
+export function cacheDeals({ platform }: ServiceContext, deals: Deal[]): Promise<void> {
+  return writeDealCatalog(platform.files, {
+    deals,
+    etag: null,
+    appVersion: platform.appInfo.version,
+    fetchedAtMs: platform.clock.getTimestampMs(),
+  })
 }
 
 /** An import file with every text field filled in both languages. `CODE0` is for dogs and ends first. */

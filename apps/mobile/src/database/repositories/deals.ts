@@ -1,25 +1,6 @@
 import { desc, eq } from 'drizzle-orm'
 import type { DatabaseExecutor } from '../database'
-import {
-  dealCatalogs,
-  savedDeals,
-  type DealCatalog,
-  type NewSavedDeal,
-  type SavedDeal,
-} from '../schema/deals'
-
-export async function selectDealCatalog(db: DatabaseExecutor): Promise<DealCatalog | null> {
-  const [catalog] = await db.select().from(dealCatalogs)
-  return catalog ?? null
-}
-
-export async function replaceDealCatalog(
-  db: DatabaseExecutor,
-  catalog: DealCatalog
-): Promise<void> {
-  await db.delete(dealCatalogs)
-  await db.insert(dealCatalogs).values(catalog)
-}
+import { savedDeals, type NewSavedDeal, type SavedDeal } from '../schema/deals'
 
 /** Most recently saved first. */
 export function selectSavedDeals(db: DatabaseExecutor): Promise<SavedDeal[]> {

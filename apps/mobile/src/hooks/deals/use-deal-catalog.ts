@@ -32,7 +32,7 @@ export function useDealCatalog(): ServerQuery<Deal[]> {
     // Offline, the screen must not report an empty cache before it has been read.
     ...(catalog === undefined && { errorCode: null, errorMessage: null }),
     data: catalog?.deals,
-    // A 304 writes nothing to SQLite, so only the query has its time.
+    // A 304 leaves the catalog unchanged, so only the query has its time.
     fetchedAtMs: catalog ? Math.max(catalog.fetchedAtMs, query.fetchedAtMs ?? 0) : undefined,
   }
 }

@@ -10,6 +10,7 @@ import { getApiClient } from '../account/session'
 import { syncNotifications } from '../notifications/sync-notifications'
 import { copyDealCode } from './copy-deal-code'
 import { getDealCatalogStore, loadDealCatalog, refreshDealCatalog } from './deal-catalog'
+import { DEAL_CATALOG_FILE } from './deal-catalog-file'
 import { startDealSync } from './deal-sync'
 import { removeSavedDeal, saveDeal } from './saved-deals'
 
@@ -57,7 +58,7 @@ describe('refreshDealCatalog', () => {
     const { directory } = (await launchWithCatalog()).platform
     const { context } = await createSeededPlatform({ directory })
     const request = vi.spyOn(getApiClient(context), 'requestIfChanged')
-    const write = vi.spyOn(context.database, 'write')
+    const write = vi.spyOn(context.platform.files, 'writeFile')
 
     await refreshDealCatalog(context)
     expect(request).toHaveLastResolvedWith(null)
@@ -80,13 +81,25 @@ describe('refreshDealCatalog', () => {
   it('shows a list that it failed to cache, and caches it on the next refresh', async () => {
     const { context, platform } = await launchWithCatalog()
     await importDeal('2027-04-01')
-    platform.controls.failNextSqliteWrite('deal_catalogs')
+    vi.spyOn(platform.files, 'writeFile').mockRejectedValueOnce(new Error('ENOSPC'))
 
     await expect(refreshDealCatalog(context)).rejects.toThrow()
     expect(getCatalog(context).deals).toMatchObject([{ expiresAt: '2027-04-01' }])
 
     await refreshDealCatalog(context)
     expect(await loadCachedDeals(platform)).toMatchObject([{ expiresAt: '2027-04-01' }])
+  })
+
+  it('replaces a truncated file, without a SQLite write', async () => {
+    const { platform } = await launchWithCatalog()
+    const json = await platform.files.readText(DEAL_CATALOG_FILE)
+    await platform.files.writeFile(DEAL_CATALOG_FILE, json.slice(0, -10))
+    const { context } = await createSeededPlatform({ directory: platform.directory })
+    const write = vi.spyOn(context.database, 'write')
+
+    await refreshDealCatalog(context)
+    expect(await loadCachedDeals(platform)).toMatchObject([{ code: 'MAMA3' }])
+    expect(write).not.toHaveBeenCalled()
   })
 
   it('reads back 2,000 deals of more than 2 MiB offline', async () => {

@@ -1,20 +1,18 @@
 import type { DealFeedback } from '@patiyol/shared'
 import { createStore } from 'zustand/vanilla'
 import { fetchDealsIfChanged, sendDealFeedback } from '../../api/deals'
-import { replaceDealCatalog, selectDealCatalog } from '../../database/repositories/deals'
-import type { DealCatalog } from '../../database/schema/deals'
 import { createSerialQueue } from '../../database/serial-queue'
 import { getApiClient } from '../account/session'
 import { memoizeByContext, type ServiceContext } from '../context'
 import { recordError } from '../crash-reports'
+import { readDealCatalog, writeDealCatalog, type DealCatalog } from './deal-catalog-file'
 import { reconcileSavedDeals } from './saved-deals'
 
 interface DealCatalogState {
-  /** Undefined until SQLite has been read; null when no list was ever downloaded. */
+  /** Undefined until the file has been read; null when no list was ever downloaded. */
   catalog: DealCatalog | null | undefined
 }
 
-/** Not a local query, which would parse the whole catalog again after each unrelated write. */
 export const getDealCatalogStore = memoizeByContext(() =>
   createStore<DealCatalogState>(() => ({ catalog: undefined }))
 )
@@ -23,7 +21,7 @@ const getRefreshQueue = memoizeByContext(createSerialQueue)
 
 /** Reads the cached catalog once. An unreadable one counts as absent, so a refresh replaces it. */
 export const loadDealCatalog = memoizeByContext(async context => {
-  const catalog = await context.database.read(selectDealCatalog).catch((error: unknown) => {
+  const catalog = await readDealCatalog(context.platform.files).catch((error: unknown) => {
     recordError(context.platform, error)
     return null
   })
@@ -31,7 +29,7 @@ export const loadDealCatalog = memoizeByContext(async context => {
 })
 
 async function revalidateCatalog(context: ServiceContext): Promise<void> {
-  const { database, platform } = context
+  const { platform } = context
   await loadDealCatalog(context)
   const store = getDealCatalogStore(context)
   const cachedCatalog = store.getState().catalog
@@ -48,10 +46,10 @@ async function revalidateCatalog(context: ServiceContext): Promise<void> {
     etag: response.etag,
     deals: response.data.items,
   }
-  // The list shows at once. Its ETag waits for the commit, or a 304 would hide a failed write.
+  // The list shows at once. Its ETag waits for the file, or a 304 would hide a failed write.
   store.setState({ catalog: { ...catalog, etag: null } })
   await reconcileSavedDeals(context, catalog.deals)
-  await database.write(db => replaceDealCatalog(db, catalog), { isSilent: true })
+  await writeDealCatalog(platform.files, catalog)
   store.setState({ catalog })
 }
 
