@@ -1,6 +1,6 @@
 import type { Deal } from '@patiyol/shared'
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react'
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react'
 import { RefreshControl, View } from 'react-native'
 import { useDealDate } from '../../hooks/deals/use-deal-catalog'
 import type { DealSection } from '../../hooks/deals/use-deal-sections'
@@ -14,6 +14,8 @@ import { AppText } from '../ui/AppText'
 import { DealCard } from './DealCard'
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 12 }
+/** FlashList lays out every item of its data on each change, so it gets a long list in pages. */
+const PAGE_ITEM_COUNT = 50
 
 /** A string is the title of a section. */
 type ListItem = Deal | string
@@ -61,17 +63,27 @@ export function DealList({
     catalogQuery.refetch
   )
   const listRef = useRef<FlashListRef<ListItem>>(null)
+  const [page, setPage] = useState({ scrollResetKey, itemCount: PAGE_ITEM_COUNT })
+  const maxItemCount = page.scrollResetKey === scrollResetKey ? page.itemCount : PAGE_ITEM_COUNT
+
   const { firstTitle, items } = useMemo(() => {
     const visibleSections = sections.filter(({ deals }) => deals.length > 0)
     return {
       firstTitle: visibleSections[0]?.title,
-      items: visibleSections.flatMap(({ title, deals }) => [title, ...deals]).slice(1),
+      items: visibleSections
+        .flatMap(({ title, deals }) => [title, ...deals.slice(0, maxItemCount)])
+        .slice(1, maxItemCount + 1),
     }
-  }, [sections])
+  }, [sections, maxItemCount])
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false })
   }, [scrollResetKey])
+
+  function appendPage(): void {
+    if (items.length === maxItemCount)
+      setPage({ scrollResetKey, itemCount: maxItemCount + PAGE_ITEM_COUNT })
+  }
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if (typeof item === 'string') return <SectionHeader title={item} />
@@ -90,6 +102,8 @@ export function DealList({
       data={items}
       renderItem={renderItem}
       keyExtractor={item => (typeof item === 'string' ? item : item.id)}
+      onEndReached={appendPage}
+      onEndReachedThreshold={3}
       getItemType={item => typeof item}
       // Anchoring to a card would scroll the list when a filter adds cards above it.
       maintainVisibleContentPosition={{ disabled: true }}
