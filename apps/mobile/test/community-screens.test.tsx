@@ -131,6 +131,20 @@ test('a tag names its outdated field, exports offline and lists its scans', asyn
   expect(await screen.findByRole('radio', { name: /40.98330, 29.02560/ })).toBeChecked()
 })
 
+test('Settings opens a tag whose pet is not on this phone', async () => {
+  const orphanedTag = { ...TAG, tagId: 'IjKlMnOp12345678', petId: ITEM.id, petName: 'Duman' }
+  await renderWithCache('patiyol://settings', [
+    [
+      ['tags', 'own'],
+      [TAG, orphanedTag],
+    ],
+  ])
+
+  await pressButton(/Duman/)
+  expect(await screen.findByRole('button', { name: 'Switch off this tag' })).toBeOnTheScreen()
+  expect(screen.queryByText(TAG.petName, { includeHiddenElements: true })).toBeNull()
+})
+
 test('the scanner recovers from a refused camera, and opens the tag view', async () => {
   const { platform } = await renderWithCache('patiyol://map', [
     [['tags', 'public', TAG.tagId], { ...TAG, isOwner: false }],

@@ -12,6 +12,7 @@ import { useServerMutation } from '../../hooks/server/use-server-mutation'
 import { useLocalMutation } from '../../hooks/use-local-data'
 import { deleteAccount, signOut } from '../../services/account/account'
 import { requestConfirmation, showToast } from '../../store/overlay-store'
+import { OrphanedTagList } from '../tags/OrphanedTagList'
 import { ListCard } from '../ui/ListCard'
 import { ListRow } from '../ui/ListRow'
 import { Section } from '../ui/Section'
@@ -74,6 +75,7 @@ function SignedInRows(): ReactElement {
         />
       </ListCard>
       {nearbyAlerts.isEnabled && <NearbyAlertsWarning />}
+      <OrphanedTagList />
     </>
   )
 }

@@ -54,7 +54,7 @@ export function PetTagScreen({ route }: StackScreenProps<'PetTag'>): ReactElemen
         query={isGuestWithoutTag ? { ...query, data: [] } : query}
         signInMessage={t('tags.signInMessage')}
       >
-        {tags =>
+        {() =>
           tag ? (
             <>
               <OfflineBanner query={query} />
@@ -63,7 +63,7 @@ export function PetTagScreen({ route }: StackScreenProps<'PetTag'>): ReactElemen
               <TagActions tag={tag} />
             </>
           ) : (
-            <NoTagState petId={petId} tags={tags} />
+            <NoTagState petId={petId} />
           )
         }
       </ServerQueryContent>
