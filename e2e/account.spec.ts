@@ -1,5 +1,5 @@
-import { expect, expectAccessible, test } from './support/account'
-import { getButton, getVisibleText, MAP_URL, publishPoint } from './support/map'
+import { expect, expectAccessible, getVisibleText, test } from './support/account'
+import { getButton, MAP_URL, publishPoint } from './support/map'
 
 const EMAIL = 'owner@example.com'
 

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@patiyol/shared'
 import path from 'node:path'
-import { completeSignIn, expect, expectAccessible, test } from './support/account'
-import { getButton, getVisibleText, MAP_URL, publishPoint } from './support/map'
+import { completeSignIn, expect, expectAccessible, getVisibleText, test } from './support/account'
+import { getButton, MAP_URL, publishPoint } from './support/map'
 
 const PHOTO_PATH = path.join(__dirname, '../apps/mobile/assets/images/icon.png')
 

@@ -1,9 +1,9 @@
 import { addDays, getDealDate, getDealEndTimestampMs, MINUTE_MS } from '@patiyol/shared'
-import jsQR from 'jsqr'
 import { writeFile } from 'node:fs/promises'
-import sharp from 'sharp'
 import { createBulkDealCsv } from '../dev/samples/deals'
-import { completeSignIn, expect, expectAccessible, test } from './support/account'
+import { completeSignIn, expect, expectAccessible, getVisibleText, test } from './support/account'
+import { decodeQrImage } from './support/community'
+import { getButton } from './support/map'
 
 const TODAY = getDealDate(Date.now())
 const LAST_DAY = addDays(TODAY, 10)
@@ -24,17 +24,7 @@ async function importCsv(backend, csv) {
   })
 }
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true })
 const getCodes = page => getButton(page, /^Copy code /)
-const getText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true })
-
-async function decodeQrCode(locator) {
-  const image = sharp(await locator.screenshot()).ensureAlpha()
-  const { data, info } = await image.raw().toBuffer({ resolveWithObject: true })
-  return jsQR(new Uint8ClampedArray(data), info.width, info.height, {
-    inversionAttempts: 'dontInvert',
-  })?.data
-}
 
 test('an imported deal is found, copied, saved, rated, shown offline and then ends', async ({
   backend,
@@ -46,7 +36,7 @@ test('an imported deal is found, copied, saved, rated, shown offline and then en
   await test.step('find', async () => {
     await page.getByRole('tab', { name: 'Deals' }).click()
     await expect(getCodes(page)).toHaveText(['TIRAS150', 'KONTROL10', 'MAMA3'])
-    await expect(getText(page, 'For Zeytin')).toBeVisible()
+    await expect(getVisibleText(page, 'For Zeytin')).toBeVisible()
     await expectAccessible(page)
 
     await getButton(page, 'City: All cities').click()
@@ -63,13 +53,13 @@ test('an imported deal is found, copied, saved, rated, shown offline and then en
     await getButton(page, 'Search deals').click()
     await page.getByRole('textbox').fill('isik kopek')
     await expect(getCodes(page)).toHaveText(['TIRAS150'])
-    await expect(getText(page, 'Minimum spend ₺749.90 · Weekdays only')).toBeVisible()
+    await expect(getVisibleText(page, 'Minimum spend ₺749.90 · Weekdays only')).toBeVisible()
   })
 
   await test.step('copy', async () => {
     await page.context().grantPermissions(['clipboard-read', 'clipboard-write'])
     await getCodes(page).click()
-    await expect(getText(page, 'Code copied: TIRAS150')).toBeVisible()
+    await expect(getVisibleText(page, 'Code copied: TIRAS150')).toBeVisible()
     await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('TIRAS150')
     expect((await device.getRecordings()).haptics.at(-1)).toBe('success')
   })
@@ -98,8 +88,8 @@ test('an imported deal is found, copied, saved, rated, shown offline and then en
     }
     await getButton(page, 'Yes').click()
     await completeSignIn(page, backend, 'owner@example.com')
-    await expect(getText(page, 'You said it worked')).toBeVisible()
-    await expect(getText(page, /^Last worked .+ · 80% success \(5 answers\)$/)).toBeVisible()
+    await expect(getVisibleText(page, 'You said it worked')).toBeVisible()
+    await expect(getVisibleText(page, /^Last worked .+ · 80% success \(5 answers\)$/)).toBeVisible()
     await expect(getButton(page, 'No')).toHaveCount(0)
     expect((await backend.runAdmin('deals', 'list')).stdout).toMatch(/TIRAS150.* 1 +5 +4$/m)
   })
@@ -112,21 +102,22 @@ test('an imported deal is found, copied, saved, rated, shown offline and then en
     const [reminder] = await device.listDeliveredNotifications()
     await device.tapNotification(reminder.id)
     await getButton(page, 'Show at the till').click()
-    expect(await decodeQrCode(page.getByRole('img', { name: 'QR code' }))).toBe('TIRAS150')
+    const qrImage = await page.getByRole('img', { name: 'QR code' }).screenshot()
+    expect(await decodeQrImage(qrImage)).toBe('TIRAS150')
     await expectAccessible(page)
   })
 
   await test.step('end at midnight', async () => {
     await device.advanceClock(MINUTE_MS)
-    await expect(getText(page, 'This deal has ended')).toBeVisible()
-    await expect(getText(page, 'TIRAS150')).toHaveCount(0)
+    await expect(getVisibleText(page, 'This deal has ended')).toBeVisible()
+    await expect(getVisibleText(page, 'TIRAS150')).toHaveCount(0)
     await device.openDeepLink('patiyol://deals')
     await expect(getButton(page, 'City: İstanbul')).toBeVisible()
     await getButton(page, 'Show all deals').click()
     await expect(getCodes(page)).toHaveText(['KONTROL10'])
-    await expect(getText(page, 'You’re offline')).toBeVisible()
+    await expect(getVisibleText(page, 'You’re offline')).toBeVisible()
     await getButton(page, 'Saved deals').click()
-    await expect(getText(page, /^Ended /)).toBeVisible()
+    await expect(getVisibleText(page, /^Ended /)).toBeVisible()
     await expectAccessible(page)
   })
 })
@@ -156,14 +147,14 @@ test('200 deals load anonymously, revalidate with a 304 and stay out of AsyncSto
   await getButton(page, /^Save: /)
     .first()
     .click()
-  await expect(getText(page, 'Deal saved')).toBeVisible()
+  await expect(getVisibleText(page, 'Deal saved')).toBeVisible()
   expect(await getCodes(page).count()).toBeLessThan(20)
   expect(await returnToForeground()).toBe(304)
 
   await getButton(page, 'Saved deals').click()
   await backend.runAdmin('deals', 'pause', 'Sample Partner 0', 'CODE0')
   expect(await returnToForeground()).toBe(200)
-  await expect(getText(page, 'Withdrawn')).toBeVisible()
+  await expect(getVisibleText(page, 'Withdrawn')).toBeVisible()
 
   expect(requests.map(request => request.method())).toContain('POST')
   for (const request of requests) {

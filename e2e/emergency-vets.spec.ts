@@ -2,9 +2,8 @@ import { HOUR_MS, toWallClockTime } from '@patiyol/shared'
 import { writeFile } from 'node:fs/promises'
 import { DEFAULT_TIME_ZONE } from '../dev/fakes/device-state'
 import { DEFAULT_POSITION } from '../dev/fakes/routes'
-import { expect, expectAccessible, test } from './support/account'
+import { expect, expectAccessible, getVisibleText, test } from './support/account'
 import { pressButton } from './support/community'
-import { getVisibleText } from './support/map'
 
 function getLocalTime(offsetHours: number) {
   return toWallClockTime(Date.now() + offsetHours * HOUR_MS, DEFAULT_TIME_ZONE).slice(11)

@@ -1,9 +1,8 @@
 import { PALETTES } from '@patiyol/mobile/src/theme/colors'
 import { offsetPosition } from '../dev/backend/offset-position'
 import { DEFAULT_POSITION } from '../dev/fakes/routes'
-import { expect, expectAccessible, test } from './support/account'
+import { expect, expectAccessible, getVisibleText, test } from './support/account'
 import { createPhotoFile, pressButton, waitForDevices, waitForPush } from './support/community'
-import { getVisibleText } from './support/map'
 
 test('acceptance 8: a lost alert gives a push and a red pin at 3 km, and neither at 8 km', async ({
   backend,

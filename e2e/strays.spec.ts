@@ -1,7 +1,6 @@
 import type { Stray } from '@patiyol/shared'
-import { expect, expectAccessible, test } from './support/account'
+import { expect, expectAccessible, getVisibleText, test } from './support/account'
 import { createPhotoFile, pressButton } from './support/community'
-import { getVisibleText } from './support/map'
 
 test('of two concurrent edits of a stray, the second gets 409 and keeps its draft', async ({
   backend,

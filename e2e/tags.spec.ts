@@ -1,21 +1,10 @@
 import type { Tag } from '@patiyol/shared'
-import jsQR from 'jsqr'
 import { randomUUID } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
-import sharp from 'sharp'
-import { completeSignIn, expect, expectAccessible, test } from './support/account'
-import { pressButton, waitForDevices, waitForPush } from './support/community'
-import { getVisibleText } from './support/map'
+import { completeSignIn, expect, expectAccessible, getVisibleText, test } from './support/account'
+import { decodeQrImage, pressButton, waitForDevices, waitForPush } from './support/community'
 
 const PET_NAME = '<b>Tom & Co'
-
-async function decodeQrImage(image: Buffer) {
-  const { data, info } = await sharp(image)
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-  return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data
-}
 
 test('acceptance 9: a scan of the tag page pushes to the owner, who sees its coordinates', async ({
   backend,

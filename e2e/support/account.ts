@@ -8,7 +8,7 @@ import { startTestBackend, type TestBackend } from './backend'
 import { test as baseTest } from './fixtures'
 import type { LaunchedApp, LaunchOptions } from './launch-app'
 
-export { expect, expectAccessible } from './fixtures'
+export { expect, expectAccessible, getVisibleText } from './fixtures'
 
 interface UserOptions extends LaunchOptions {
   email?: string

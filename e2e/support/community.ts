@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test'
-import pg from 'pg'
+import jsQR from 'jsqr'
 import sharp from 'sharp'
 import type { AppDriver } from './app-driver'
 import type { TestBackend } from './backend'
@@ -19,13 +19,20 @@ export async function createPhotoFile(background: string) {
   }
 }
 
+/** Reads only dark on light, as many scanners do. */
+export async function decodeQrImage(image: Buffer) {
+  const { data, info } = await sharp(image)
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+  return jsQR(new Uint8ClampedArray(data), info.width, info.height, {
+    inversionAttempts: 'dontInvert',
+  })?.data
+}
+
 export async function waitForDevices(backend: TestBackend, deviceCount: number) {
-  const pool = new pg.Pool({ connectionString: backend.databaseUrl })
-  try {
-    await expect.poll(async () => (await pool.query('TABLE devices')).rowCount).toBe(deviceCount)
-  } finally {
-    await pool.end()
-  }
+  const pool = backend.context.database.$client
+  await expect.poll(async () => (await pool.query('TABLE devices')).rowCount).toBe(deviceCount)
 }
 
 /** Waits for the only push that the backend sends to `app`, and returns a function that taps it. */

@@ -10,10 +10,6 @@ export function getButton(scope: Page | Locator, name: string | RegExp): Locator
   return scope.getByRole('button', { name, exact: true })
 }
 
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.locator('#phone-screen').getByText(text).filter({ visible: true })
-}
-
 /** Creates a point from a new account, at an offset from the default position. */
 export async function publishPoint(
   backend: TestBackend,
