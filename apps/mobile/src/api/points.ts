@@ -50,6 +50,13 @@ export function patchPoint(
   return api.requestData(sharedPointSchema, { method: 'PATCH', path: getPointPath(pointId), body })
 }
 
+export function deleteHazardVote(api: ApiClient, hazardId: string): Promise<SharedPoint> {
+  return api.requestData(sharedPointSchema, {
+    method: 'DELETE',
+    path: `${getPointPath(hazardId)}/vote`,
+  })
+}
+
 export function deletePoint(api: ApiClient, pointId: string): Promise<void> {
   return api.sendRequest({ method: 'DELETE', path: getPointPath(pointId) })
 }

@@ -76,7 +76,7 @@ export function HazardStatus({ hazard }: { hazard: Hazard }): ReactElement {
       {isPointActive(hazard, nowMs) ? (
         <>
           <HazardBadges hazard={hazard} />
-          <HazardVoteButtons hazardId={hazard.id} />
+          <HazardVoteButtons hazardId={hazard.id} viewerVote={hazard.viewerVote} />
         </>
       ) : (
         <Banner

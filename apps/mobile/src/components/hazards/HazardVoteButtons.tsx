@@ -11,25 +11,30 @@ import { Button } from '../ui/Button'
 
 interface HazardVoteButtonsProps {
   hazardId: string
+  /** The account's current vote. */
+  viewerVote?: HazardVote | null
   /** For a screen that has another primary action. */
   isSecondary?: boolean
 }
 
-export function HazardVoteButtons({ hazardId, isSecondary }: HazardVoteButtonsProps): ReactElement {
+export function HazardVoteButtons({
+  hazardId,
+  viewerVote,
+  isSecondary,
+}: HazardVoteButtonsProps): ReactElement {
   const { t } = useTranslation()
   const isOnline = useIsOnline()
   const { mutateAsync, isPending } = usePointMutation(
-    (context, vote: HazardVote) => voteOnHazard(context, { hazardId, vote }),
-    {
-      showsErrorToast: true,
-    }
+    (context, vote: HazardVote | null) => voteOnHazard(context, { hazardId, vote }),
+    { showsErrorToast: true }
   )
 
-  async function voteGone(): Promise<void> {
+  async function sendResolveVote(): Promise<void> {
+    const restoredVote = viewerVote === 'confirm' ? viewerVote : null
     const { active } = await mutateAsync('resolve')
     showToast({
       message: t(active ? 'hazards.votes.needsSecond' : 'hazards.votes.removed'),
-      action: { label: t('common.undo'), onPress: () => mutateAsync('confirm') },
+      action: { label: t('common.undo'), onPress: () => mutateAsync(restoredVote) },
     })
   }
 
@@ -52,7 +57,7 @@ export function HazardVoteButtons({ hazardId, isSecondary }: HazardVoteButtonsPr
         {...buttonProps}
         variant="outline"
         label={t('hazards.votes.resolve')}
-        onPress={voteGone}
+        onPress={sendResolveVote}
       />
     </View>
   )

@@ -31,7 +31,7 @@ export async function deleteWarningsBefore(
 export async function updateWarningVote(
   db: DatabaseExecutor,
   hazardId: string,
-  vote: HazardVote
+  vote: HazardVote | null
 ): Promise<void> {
   await db.update(hazardWarnings).set({ vote }).where(eq(hazardWarnings.hazardId, hazardId))
 }

@@ -1,8 +1,8 @@
 import type { Hazard } from '@patiyol/shared'
 import { useState } from 'react'
+import { hasErrorCode, isConnectionError } from '../../api/api-error'
 import { findDuplicateHazard, sendHazardReport } from '../../services/hazards/hazard-reports'
 import { saveHazardDraft } from '../../services/hazards/hazard-drafts'
-import { isConnectionError } from '../../api/api-error'
 import type { HazardFormOutput } from '../../services/map/point-form'
 import { usePointMutation } from '../map/use-point-mutation'
 import { useIsOnline } from '../server/use-is-online'
@@ -22,7 +22,7 @@ export interface DuplicatePrompt {
 interface HazardSubmission {
   submitHazard: (values: HazardFormOutput) => Promise<SubmissionOutcome>
   errorMessage: string | null
-  /** The server did not answer, and the report was stored in case the user gives up. */
+  /** The request failed for a temporary cause, and the report was stored for a later attempt. */
   hasSavedDraft: boolean
   duplicatePrompt: DuplicatePrompt | null
 }
@@ -64,7 +64,11 @@ export function useHazardSubmission(): HazardSubmission {
       await sendMutation.mutateAsync({ values, duplicateId })
       return duplicateId ? 'confirmed' : 'reported'
     } catch (error) {
-      if (isConnectionError(error)) await draftMutation.mutateAsync(values)
+      if (
+        isConnectionError(error) ||
+        hasErrorCode(error, 'quota_exceeded', 'rate_limited', 'internal_error')
+      )
+        await draftMutation.mutateAsync(values)
       throw error
     }
   }

@@ -6,7 +6,7 @@ import {
   type HazardVote,
   type SharedPoint,
 } from '@patiyol/shared'
-import { fetchPoints, patchPoint } from '../../api/points'
+import { deleteHazardVote, fetchPoints, patchPoint } from '../../api/points'
 import { updateWarningVote } from '../../database/repositories/hazard-warnings'
 import { getApiClient } from '../account/session'
 import type { ServiceContext } from '../context'
@@ -32,11 +32,15 @@ export async function findDuplicateHazard(
   return sortByDistance(candidates, position, DUPLICATE_HAZARD_DISTANCE_M)[0] ?? null
 }
 
+/** A null `vote` withdraws the account's vote. */
 export async function voteOnHazard(
   context: ServiceContext,
-  { hazardId, vote }: { hazardId: string; vote: HazardVote }
+  { hazardId, vote }: { hazardId: string; vote: HazardVote | null }
 ): Promise<SharedPoint> {
-  const hazard = await patchPoint(getApiClient(context), hazardId, { action: vote })
+  const api = getApiClient(context)
+  const hazard = await (vote
+    ? patchPoint(api, hazardId, { action: vote })
+    : deleteHazardVote(api, hazardId))
   await context.database
     .write(db => updateWarningVote(db, hazardId, vote))
     .catch((error: unknown) => recordError(context.platform, error))

@@ -243,6 +243,16 @@ describe('hazard reports', () => {
     expect(await platform.files.getUri(values.photos[0]!)).toBeNull()
   })
 
+  test('withdrawing a resolve vote restores the hazard without confirming it', async () => {
+    const hazard = await savePoint((await createUser()).context, createReport())
+    const { context } = await createUser()
+    const sendVote = (vote: 'resolve' | null) =>
+      voteOnHazard(context, { hazardId: hazard.id, vote })
+    expect(await sendVote('resolve')).toMatchObject({ active: false })
+    const { updatedAt, isOwner, canEdit, ...expected } = hazard
+    expect(await sendVote(null)).toMatchObject(expected)
+  })
+
   test('stored hazards are refreshed after 10 minutes or a long move, and other areas are kept', async () => {
     const reporter = (await createUser()).context
     const { context, platform } = await createGuest()
