@@ -74,6 +74,7 @@ export function LostAlertForm({
     const selectedPet = pets.find(other => other.id === petId)
     if (!selectedPet || petId === pet.id) return
     const defaults = getPetDefaults(selectedPet)
+    mutation.reset()
     setSubject({ id: platform.createUuid(), pet: selectedPet })
     setValue('photos', defaults.photos)
     if (!form.getFieldState('contactPhone').isDirty) setValue('contactPhone', defaults.contactPhone)

@@ -26,7 +26,8 @@ export function useLocateUser(): () => Promise<LocationFix | null> {
       confirmLabel: t('common.openSettings'),
       cancelLabel: t('common.notNow'),
     })
-    if (isConfirmed) await links.openAppSettings()
+    if (isConfirmed)
+      await (newAccess === 'disabled' ? links.openLocationSettings() : links.openAppSettings())
     return null
   }
 }

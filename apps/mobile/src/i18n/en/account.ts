@@ -79,6 +79,7 @@ export const account = {
     confirm: 'Block',
     blocked: 'Blocked. Their posts are hidden.',
     unblock: 'Unblock',
+    unblocked: 'Unblocked. You’ll see their posts again.',
     emptyTitle: 'Nobody is blocked',
     emptyMessage: 'To hide someone’s posts, open one on the map and choose More.',
     authors: {

@@ -72,7 +72,7 @@ export const hazards = {
     title: 'Nearby hazards',
     fromYou: 'Within 3 km of you, nearest first',
     fromCenter: 'Within 3 km of the map’s centre, nearest first',
-    confirmations: '{{count}} confirmed',
+    confirmations: '{{count}}\u00a0confirmed',
     emptyTitle: 'No reports within 3 km',
     emptyMessage: 'Not every hazard gets reported, so keep an eye on what your pet finds.',
   },

@@ -82,6 +82,7 @@ export const account: Translation<typeof source> = {
     confirm: 'Engelle',
     blocked: 'Engellendi. Paylaşımları gizlendi.',
     unblock: 'Engeli kaldır',
+    unblocked: 'Engel kaldırıldı. Paylaşımlarını yeniden göreceksin.',
     emptyTitle: 'Kimseyi engellemedin',
     emptyMessage:
       'Birinin paylaşımlarını gizlemek için haritada paylaşımını açıp “Daha fazla”ya dokun.',
@@ -118,7 +119,7 @@ export const account: Translation<typeof source> = {
     hazard_confirmed:
       'Bu tehlikeyi başkası da doğruladığı için artık düzenleyemez veya geri çekemezsin.',
     not_found: 'Bu paylaşım kaldırılmış ya da bağlantısı artık geçerli değil.',
-    item_inactive: 'Bu tehlike zaten kaldırıldı olarak işaretlenmiş.',
+    item_inactive: 'Bu tehlike için zaten “Artık yok” denmiş.',
     version_conflict: 'Sen düzenlerken bu kaydı başkası değiştirdi.',
     alert_already_active: 'Bu dostun için yayında olan bir kayıp ilanı zaten var.',
     already_answered: 'Bu fırsat için daha önce yanıt verdin.',

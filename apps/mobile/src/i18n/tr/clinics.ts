@@ -29,7 +29,7 @@ export const clinics: Translation<typeof source> = {
     message: 'En yakın açık klinikleri bulmak için konumun gerekiyor.',
   },
   empty: {
-    title: 'Yakında klinik bulunamadı',
+    title: 'Yakınında klinik bulunamadı',
     message: 'Listemizde 20 km içinde açık bir klinik yok. Harita uygulamanda olabilir.',
   },
 }

@@ -9,7 +9,7 @@ export const hazards: Translation<typeof source> = {
   retract: 'Bildirimi geri çek',
   findVet: 'Dostum bir şey yedi: veteriner bul',
   vetAdvice:
-    'Dostun burada bir şey yemiş olabilirse hemen veterineri ara. Belirti çıkmasını bekleme.',
+    'Dostunun burada bir şey yediğinden şüpheleniyorsan hemen veterineri ara. Belirti çıkmasını bekleme.',
   share: 'Uyarıyı paylaş',
   shareText: 'Patiyol uyarısı: {{title}} ({{time}})',
   status: {
@@ -63,15 +63,15 @@ export const hazards: Translation<typeof source> = {
     title: 'Gönderilmemiş bildirimler',
     count_one: '{{count}} bildirim gönderilmeyi bekliyor',
     count_other: '{{count}} bildirim gönderilmeyi bekliyor',
-    subtitle: '{{age}} kaydedildi · göndermek için dokun',
+    subtitle: '{{age}} kaydedildi. Göndermek için dokun.',
     delete: 'Taslağı sil',
     deleteQuestion: 'Gönderilmemiş bildirim silinsin mi?',
   },
   nearby: {
-    title: 'Yakın tehlikeler',
+    title: 'Yakındaki tehlikeler',
     fromYou: '3 km çevrendekiler, yakından uzağa',
     fromCenter: 'Harita merkezinin 3 km çevresi, yakından uzağa',
-    confirmations: '{{count}} doğrulama',
+    confirmations: '{{count}}\u00a0doğrulama',
     emptyTitle: '3 km içinde bildirim yok',
     emptyMessage: 'Her tehlike bildirilmeyebilir; dostunun yerde bulduklarına dikkat et.',
   },
@@ -80,8 +80,8 @@ export const hazards: Translation<typeof source> = {
     written: '{{title}} bildirildi, {{distance}} m uzakta',
     spoken: '{{distance}} metre ötede {{title}} bildirildi',
     here: '{{title}} bildirilen alandasın',
-    others_one: 'Yakında {{count}} bildirim daha var.',
-    others_other: 'Yakında {{count}} bildirim daha var.',
+    others_one: 'Çevrede {{count}} bildirim daha var.',
+    others_other: 'Çevrede {{count}} bildirim daha var.',
     advice: {
       glass: 'Patilere dikkat et.',
       poison: 'Tasmayı kısa tut, yerden bir şey yemesine izin verme.',

@@ -41,7 +41,7 @@ export const strays: Translation<typeof source> = {
     remove: '{{number}}. aşıyı kaldır',
   },
   form: {
-    newTitle: 'Sokak hayvanı ekle',
+    newTitle: 'Hayvan ekle',
     save: 'Kaydet',
     photos: 'Fotoğraflar (en fazla {{max}})',
     tooManyPhotos: 'En fazla {{max}} fotoğraf olabilir.',

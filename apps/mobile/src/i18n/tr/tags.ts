@@ -30,7 +30,7 @@ export const tags: Translation<typeof source> = {
   },
   form: {
     newTitle: 'Yeni QR künye',
-    editTitle: 'QR künyeyi düzenle',
+    editTitle: 'Künyeyi düzenle',
     privacy: 'Künyeyi okutan herkes dostunun adını ve bu numarayı görür.',
     phoneHint: 'Dostunun profiline de kaydedilir.',
     whatsApp: 'WhatsApp düğmesini göster',
@@ -78,7 +78,7 @@ export const tags: Translation<typeof source> = {
     sending: 'Konumunu sahibine iletiyoruz…',
     sent: 'Konumunu sahibine ilettik.',
     notSent: 'Konumun gönderilmedi. Tekrar denemek için dokun.',
-    denied: 'Sahibinin nerede olduğunuzu görebilmesi için konum izni ver.',
+    denied: 'Sahibi yerini görebilsin diye konum izni ver.',
     rateLimited:
       'Bu künye son bir saatte çok sık okutulduğu için konumun gönderilmedi. Lütfen sahibini ara.',
     revokedTitle: 'Bu künye artık kullanılmıyor',

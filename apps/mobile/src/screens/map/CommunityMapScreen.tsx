@@ -14,6 +14,7 @@ import { ClusteredMap } from '../../components/map/ClusteredMap'
 import { LayerChips } from '../../components/map/LayerChips'
 import { MapNotices } from '../../components/map/MapNotices'
 import { PointSheet } from '../../components/map/PointSheet'
+import { OfflineBanner } from '../../components/server/OfflineBanner'
 import { Button } from '../../components/ui/Button'
 import { Chip } from '../../components/ui/Chip'
 import { IconButton } from '../../components/ui/IconButton'
@@ -33,7 +34,8 @@ import { getPointCells } from '../../services/map/point-cells'
 import { showToast } from '../../store/overlay-store'
 
 const INITIAL_SIZE = { width: 390, height: 760 }
-const MAX_SHEET_FRACTION = 0.72
+const MAX_SHEET_HEIGHT = 560
+const LAYER_CHIPS_HEIGHT = 56
 
 function CommunityMap({
   initialRegion,
@@ -124,9 +126,11 @@ function CommunityMap({
         style={{ top: insets.top + 8 }}
       >
         <LayerChips {...layers} />
-        <View pointerEvents="box-none" className="flex-row items-start gap-2">
-          <MapNotices query={query} viewport={viewport} onLocate={showOwnPosition} />
-          {!selectedPoint && (
+        {selectedPoint ? (
+          <OfflineBanner query={query} />
+        ) : (
+          <View pointerEvents="box-none" className="flex-row items-start gap-2">
+            <MapNotices query={query} viewport={viewport} onLocate={showOwnPosition} />
             <View pointerEvents="box-none" className="gap-2">
               <CommunityMapActions />
               <IconButton
@@ -135,14 +139,14 @@ function CommunityMap({
                 onPress={showOwnPosition}
               />
             </View>
-          )}
-        </View>
+          </View>
+        )}
       </View>
       {selectedPoint ? (
         <PointSheet
           key={selectedPoint.id}
           point={selectedPoint}
-          maxHeight={size.height * MAX_SHEET_FRACTION}
+          maxHeight={Math.min(MAX_SHEET_HEIGHT, size.height - insets.top - LAYER_CHIPS_HEIGHT)}
           onClose={clearSelection}
         />
       ) : (

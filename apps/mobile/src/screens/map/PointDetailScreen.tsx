@@ -1,5 +1,4 @@
-import { MAX_CELL_PRECISION, type SharedPoint } from '@patiyol/shared'
-import { useIsFocused } from '@react-navigation/native'
+import type { SharedPoint } from '@patiyol/shared'
 import MapIcon from 'lucide-react-native/icons/map'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -11,7 +10,7 @@ import { IconButton } from '../../components/ui/IconButton'
 import { Screen } from '../../components/ui/Screen'
 import { getPointAppearance, getPointTypeName } from '../../hooks/map/point-appearance'
 import { usePoint } from '../../hooks/map/use-point'
-import { useLiveCells } from '../../hooks/server/use-live-cells'
+import { useLiveItem } from '../../hooks/server/use-live-item'
 import type { StackScreenProps } from '../../navigation/params'
 
 const VIEW_MARGIN_M = 120
@@ -37,7 +36,7 @@ export function PointDetailScreen({
   const { t } = useTranslation()
   const query = usePoint(route.params.pointId)
   const { data } = query
-  useLiveCells(useIsFocused() && data ? [data.geohash.slice(0, MAX_CELL_PRECISION)] : [])
+  useLiveItem(data)
 
   return (
     <Screen

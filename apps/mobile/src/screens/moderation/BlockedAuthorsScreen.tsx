@@ -14,6 +14,7 @@ import { useServerMutation } from '../../hooks/server/use-server-mutation'
 import { useServerQuery } from '../../hooks/server/use-server-query'
 import { useClock } from '../../hooks/use-clock'
 import { useFormatter } from '../../hooks/use-formatter'
+import { showToast } from '../../store/overlay-store'
 
 export function BlockedAuthorsScreen(): ReactElement {
   const { t } = useTranslation()
@@ -21,6 +22,12 @@ export function BlockedAuthorsScreen(): ReactElement {
   const { timeZone } = useClock()
   const query = useServerQuery(['blocks'], fetchBlocks, { requiresSignIn: true })
   const unblockMutation = useServerMutation(deleteBlock, { showsErrorToast: true })
+
+  async function unblockAuthor(blockId: string): Promise<void> {
+    await unblockMutation.mutateAsync(blockId)
+    showToast({ message: t('account.blocks.unblocked') })
+  }
+
   return (
     <Screen title={t('account.blocks.title')}>
       <ServerQueryContent query={query}>
@@ -46,7 +53,7 @@ export function BlockedAuthorsScreen(): ReactElement {
                         size="small"
                         variant="tonal"
                         label={t('account.blocks.unblock')}
-                        onPress={() => unblockMutation.mutateAsync(id)}
+                        onPress={() => unblockAuthor(id)}
                       />
                     }
                   />

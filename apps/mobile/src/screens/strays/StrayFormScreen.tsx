@@ -60,12 +60,10 @@ export function StrayFormScreen({
       <FormChoiceField
         control={control}
         name="species"
-        variant="chips"
         label={t('strays.fields.species')}
         options={STRAY_SPECIES.map(value => ({
           value,
           label: t(`pets.species.${value}`),
-          icon: SPECIES_ICONS[value],
         }))}
       />
       <FormTextField
