@@ -110,6 +110,8 @@ test('a poison report survives sign-in and a failed upload, and reaches a neighb
   await expectAccessible(neighbour.page)
   await getButton(neighbour.page, 'Still there').click()
   await expect(getVisibleText(page, '1 confirmed, just now')).toBeVisible()
+  for (const name of ['It’s gone', 'Undo']) await getButton(page, name).click()
+  await expect(getVisibleText(page, /You said it’s gone|You confirmed it/)).toBeHidden()
   await getButton(page, 'It’s gone').click()
   await expect(getVisibleText(neighbour.page, 'Reported gone')).toBeVisible()
 
@@ -174,7 +176,7 @@ test('an offline guest is warned once on a walk, and sends a draft afterwards', 
   expect(rows).toEqual([{ confirmation_count: 1 }, { confirmation_count: 1 }])
 })
 
-test('the reporter edits through an expired session and retracts; an author is reported and blocked', async ({
+test('the reporter edits through an expired session, retracts and exceeds the quota; an author is reported and blocked', async ({
   backend,
   launchUser,
 }) => {
@@ -195,6 +197,13 @@ test('the reporter edits through an expired session and retracts; an author is r
   for (const name of ['More', 'Retract report']) await getButton(page, name).click()
   await getButton(page.getByRole('alertdialog'), 'Retract report').click()
   await expect(getButton(page, 'Broken glass')).toBeHidden()
+
+  await backend.context.database.$client.query(
+    "update rate_limits set points = 1000 where key like 'points:%'"
+  )
+  for (const name of ['Add', 'Glass', 'Send report']) await getButton(page, name).click()
+  await expect(getVisibleText(page, /today’s limit.*saved as a draft/)).toBeVisible()
+  await getButton(page, 'Close').click()
 
   for (const name of ['Shelter', 'More', 'Report to moderators'])
     await getButton(page, name).click()
