@@ -1,10 +1,3 @@
-CREATE TABLE `deal_catalogs` (
-	`etag` text,
-	`app_version` text NOT NULL,
-	`fetched_at_ms` integer NOT NULL,
-	`deals` text NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE `saved_deals` (
 	`id` text PRIMARY KEY NOT NULL,
 	`deal` text NOT NULL,
