@@ -162,6 +162,7 @@ test('a six-year-old cat with three booklet dates gets no kitten doses', async (
     await page.getByRole('group', { name }).getByRole('radio', { name: 'Yes' }).click()
   }
   await getButton(page, 'Save dates').click()
+  await expect(getButton(page, /^Birthday 366 days/)).toBeVisible()
 
   await openTab(page, 'Health')
   await expect(getButton(page, /^(HCPCh|Rabies|FeLV)/)).toHaveText([

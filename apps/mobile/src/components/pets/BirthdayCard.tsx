@@ -1,4 +1,4 @@
-import { getDaysBetween, getNextBirthday } from '@patiyol/shared'
+import { addDays, getDaysBetween, getNextBirthday } from '@patiyol/shared'
 import { useNavigation } from '@react-navigation/native'
 import Cake from 'lucide-react-native/icons/cake'
 import type { ReactElement } from 'react'
@@ -18,7 +18,9 @@ export function BirthdayCard({ pet }: { pet: Pet }): ReactElement {
     if (!pet.birthDate) {
       return { value: t('vaccines.home.noBirthDate'), caption: t('vaccines.home.addBirthDate') }
     }
-    const { date, ageYears } = getNextBirthday(pet.birthDate, today)
+    // An estimate in whole years falls on the day that it was entered, which is not a birthday.
+    const fromDate = pet.isBirthDateEstimated ? addDays(today, 1) : today
+    const { date, ageYears } = getNextBirthday(pet.birthDate, fromDate)
     const count = getDaysBetween(today, date)
     return {
       value: count === 0 ? t('common.today') : t('common.durations.days', { count }),
