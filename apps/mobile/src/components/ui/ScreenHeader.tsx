@@ -31,6 +31,7 @@ export function ScreenHeader({ title, kind = 'stack', actions }: ScreenHeaderPro
       <AppText
         role="heading"
         variant={isTab ? 'display' : 'heading'}
+        maxFontSizeMultiplier={1.4}
         numberOfLines={2}
         className={isTab ? 'flex-1' : 'flex-1 text-center'}
       >

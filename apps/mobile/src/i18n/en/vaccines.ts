@@ -144,6 +144,7 @@ export const vaccines = {
     saved: 'Booklet dates saved',
   },
   record: {
+    title: 'Mark done',
     doses: 'What was given to {{name}}?',
     showOthers: 'Add more from this visit',
     givenDate: 'Date given',

@@ -147,6 +147,7 @@ export const vaccines: Translation<typeof source> = {
     saved: 'Karnedeki tarihler kaydedildi',
   },
   record: {
+    title: 'Dozu kaydet',
     doses: '{{name}} için neler yapıldı?',
     showOthers: 'Aynı gün yapılanları ekle',
     givenDate: 'Yapıldığı tarih',

@@ -78,7 +78,7 @@ export function DoseFormScreen(props: StackScreenProps<'DoseForm'>): ReactElemen
   const { t } = useTranslation()
   const { petId, itemId, isBackfill } = props.route.params
   const vetQuery = useLatestVetQuery(petId)
-  const itemTitle = t(isBackfill ? 'vaccines.booklet.addEarlierDate' : 'vaccines.markDone')
+  const itemTitle = t(isBackfill ? 'vaccines.booklet.addEarlierDate' : 'vaccines.record.title')
   const title = itemId ? itemTitle : t('vaccines.add.visit')
   return (
     <FormLoader title={title} query={vetQuery}>

@@ -81,6 +81,7 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactE
         </>
       }
     >
+      <Banner tone="neutral" message={t(summary ? 'backup.contents.notice' : 'backup.privacy')} />
       {summary ? (
         <BackupContents summary={summary} />
       ) : (
@@ -90,7 +91,6 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactE
           message={t('backup.introduction.message')}
         />
       )}
-      <Banner tone="neutral" message={t(summary ? 'backup.contents.notice' : 'backup.privacy')} />
     </Screen>
   )
 }
