@@ -58,3 +58,4 @@ startProcess(
 ).on('exit', exitCode => process.exit(exitCode ?? 1))
 
 console.log(`\n  Preview  ${previewUrl}\n  Backend  ${apiUrl}\n`)
+console.log('The first visit compiles the app, so the page can stay blank for a minute or two.\n')

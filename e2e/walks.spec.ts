@@ -111,8 +111,13 @@ test('a saved walk opens from the history and can be deleted', async ({ launchAp
   await expect(page.getByRole('heading', { name: 'Bu hafta' })).toBeVisible()
   await expectAccessible(page)
 
+  const row = await latestWalk.elementHandle()
   await latestWalk.click()
   await expect(page.getByLabel('Çiş işaretlendi')).toHaveCount(2)
+  expect(
+    await row!.evaluate(element => element.clientHeight),
+    'covered row height'
+  ).toBeGreaterThan(0)
   await expectAccessible(page)
   await getButton(page, 'Yürüyüşü sil').click()
   await getButton(page, 'Sil').click()

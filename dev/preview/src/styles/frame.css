@@ -52,6 +52,13 @@ body > [style*='safe-area-inset-top'] {
   flex-direction: column;
 }
 
+/* A covered screen keeps its layout, as on a phone. With no height, FlashList mounts every row. */
+#phone-screen :is([aria-hidden='true'], [style*='z-index: -1'])[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  content-visibility: hidden;
+}
+
 /* The blend mode keeps both bars legible on either theme. */
 .status-bar,
 .home-indicator {
