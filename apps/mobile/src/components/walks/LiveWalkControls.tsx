@@ -14,6 +14,9 @@ import { requestConfirmation } from '../../store/overlay-store'
 import { Button } from '../ui/Button'
 import { formatPottyCount, POTTY_ICONS } from './potty-labels'
 
+/** Half a row, or a whole one when large text does not fit. */
+const BUTTON_CLASS_NAME = 'min-w-[49.9%] max-w-full grow px-1.5'
+
 interface LiveWalkControlsProps {
   walk: ActiveWalk
   onAddPin: (kind: PottyKind) => unknown
@@ -43,13 +46,13 @@ export function LiveWalkControls({ walk, onAddPin }: LiveWalkControlsProps): Rea
   }
 
   return (
-    <View className="gap-3 px-4">
+    <View className="gap-3 px-2.5">
       {!isInterrupted && (
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-y-3">
           {POTTY_KINDS.map(kind => (
             <Button
               key={kind}
-              className="flex-1"
+              className={BUTTON_CLASS_NAME}
               size="large"
               variant="neutral"
               icon={POTTY_ICONS[kind]}
@@ -60,9 +63,9 @@ export function LiveWalkControls({ walk, onAddPin }: LiveWalkControlsProps): Rea
           ))}
         </View>
       )}
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-y-3">
         <Button
-          className="flex-1"
+          className={BUTTON_CLASS_NAME}
           size="large"
           icon={isRecording ? Pause : Play}
           label={t(isRecording ? 'walks.pause' : 'walks.resume')}
@@ -70,7 +73,7 @@ export function LiveWalkControls({ walk, onAddPin }: LiveWalkControlsProps): Rea
           onPress={togglePause}
         />
         <Button
-          className="flex-1"
+          className={BUTTON_CLASS_NAME}
           size="large"
           variant="outline"
           icon={isInterrupted ? undefined : Square}
