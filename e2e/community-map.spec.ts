@@ -97,8 +97,9 @@ test('a poison report survives sign-in and a failed upload, and reaches a neighb
   await completeSignIn(page, backend)
   await expect(getVisibleText(page, /Couldn’t reach Patiyol.*saved as a draft/)).toBeVisible()
   await getButton(page, 'Send report').click()
-  await getButton(page, 'Suspected poison').click()
+  await expect(getButton(page, 'Suspected poison')).toBeVisible()
   await expect(getVisibleText(page, '1 report to send')).toBeHidden()
+  await getButton(page, 'Suspected poison').click()
 
   await getButton(neighbour.page, 'Suspected poison').click()
   await expect(getVisibleText(neighbour.page, 'Meat with <b>blue</b> pellets')).toBeVisible()
