@@ -1,4 +1,4 @@
-import type { MailMessage, MailSender } from '../apps/backend/src/adapters/mail-sender'
+import type { MailMessage, MailSender } from '@patiyol/backend/src/adapters/mail-sender'
 
 export class FakeMailSender implements MailSender {
   /** Oldest first. */

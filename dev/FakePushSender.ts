@@ -1,4 +1,4 @@
-import type { PushPayload, PushSender } from '../apps/backend/src/adapters/push-sender'
+import type { PushPayload, PushSender } from '@patiyol/backend/src/adapters/push-sender'
 
 // The limit of both APNs and FCM.
 const MAX_PAYLOAD_BYTE_COUNT = 4096

@@ -1,5 +1,5 @@
-import { isDatabaseUnavailable } from '../apps/backend/src/database/connection'
-import { getErrorCode, getRootCause } from '../apps/backend/src/errors'
+import { isDatabaseUnavailable } from '@patiyol/backend/src/database/connection'
+import { getErrorCode, getRootCause } from '@patiyol/backend/src/errors'
 import { startDevBackend } from './backend/start-dev-backend'
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './backend/temporary-database'
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { encodeGeohash, type Coordinates } from '@patiyol/shared'
-import type { Database } from '../../apps/backend/src/database/connection'
+import type { Database } from '@patiyol/backend/src/database/connection'
 
 /** Latitudes, longitudes and geohashes, as array parameters for `unnest`. */
 export function toPositionColumns(positions: Coordinates[]): [number[], number[], string[]] {

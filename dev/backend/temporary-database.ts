@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto'
 import { userInfo } from 'node:os'
 import pg from 'pg'
-import { getErrorCode } from '../../apps/backend/src/errors'
+import { getErrorCode } from '@patiyol/backend/src/errors'
 
 interface TemporaryDatabase {
   url: string
