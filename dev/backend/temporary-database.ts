@@ -32,7 +32,7 @@ export async function executeSql(databaseUrl: string, statement: string): Promis
 }
 
 /** Connects to the server's maintenance database. */
-export function executeServerSql(statement: string): Promise<void> {
+function executeServerSql(statement: string): Promise<void> {
   return executeSql(replaceDatabaseName(getDevDatabaseUrl(), 'postgres'), statement)
 }
 

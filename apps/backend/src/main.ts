@@ -9,6 +9,9 @@ import { startServer } from './server'
 
 const SHUTDOWN_TIMEOUT_MS = 25_000
 
+// Opening hours are evaluated on a local Date, which cannot hold a time that a clock change skips.
+process.env.TZ = 'UTC'
+
 async function runServer(): Promise<void> {
   const environment = parseEnvironment(process.env)
   const logger = createLogger(environment.LOG_LEVEL)
