@@ -4,7 +4,7 @@ import {
   getGeohashCover,
   type Coordinates,
 } from '@patiyol/shared'
-import { sql, type Column, type SQL } from 'drizzle-orm'
+import { between, sql, type Column, type SQL } from 'drizzle-orm'
 
 const GEOHASH_ALPHABET = '0123456789bcdefghjkmnpqrstuvwxyz'
 const MAX_RADIUS_CELL_COUNT = 32
@@ -16,7 +16,7 @@ function getNextSibling(cell: string): string {
 }
 
 /** Consecutive cells are merged, since each range costs one index descent. */
-function getRangeConditions(geohashColumn: Column, cells: string[]): SQL[] {
+function mergeCells(cells: string[]): { min: string; max: string }[] {
   const ranges: { first: string; last: string }[] = []
   for (const cell of cells.toSorted()) {
     const range = ranges.at(-1)
@@ -24,7 +24,7 @@ function getRangeConditions(geohashColumn: Column, cells: string[]): SQL[] {
     if (range && cell === getNextSibling(range.last)) range.last = cell
     else ranges.push({ first: cell, last: cell })
   }
-  return ranges.map(({ first, last }) => sql`${geohashColumn} between ${first} and ${`${last}~`}`)
+  return ranges.map(({ first, last }) => ({ min: first, max: `${last}~` }))
 }
 
 function getCircleCells(center: Coordinates, radiusM: number): string[] {
@@ -32,7 +32,8 @@ function getCircleCells(center: Coordinates, radiusM: number): string[] {
 }
 
 export function isInCells(geohashColumn: Column, cells: string[]): SQL {
-  return sql`(${sql.join(getRangeConditions(geohashColumn, cells), sql` or `)})`
+  const conditions = mergeCells(cells).map(({ min, max }) => between(geohashColumn, min, max))
+  return sql`(${sql.join(conditions, sql` or `)})`
 }
 
 /** The exact test, by the haversine formula. On its own it scans the whole table. */
@@ -54,13 +55,20 @@ export function isWithinRadius(table: PositionColumns, center: Coordinates, radi
 }
 
 /**
- * Disjoint geohash ranges that cover the circle, for a UNION ALL. PostgreSQL can answer a single
- * range from a covering index, whereas an OR of ranges always reads the table.
+ * Runs the subquery once per geohash range of the circle, with the condition of `isWithinRadius`
+ * for that range. PostgreSQL can answer a single range from a covering index, whereas an OR of
+ * ranges always reads the table. The subquery must aggregate, or the planner flattens it to a join.
  */
-export function getCircleRangeConditions(
-  geohashColumn: Column,
+export function buildRadiusQuery(
+  table: PositionColumns,
   center: Coordinates,
-  radiusM: number
-): SQL[] {
-  return getRangeConditions(geohashColumn, getCircleCells(center, radiusM))
+  radiusM: number,
+  buildSubquery: (condition: SQL) => SQL
+): SQL {
+  const ranges = mergeCells(getCircleCells(center, radiusM))
+  const rangeRows = ranges.map(({ min, max }) => sql`(${min}, ${max})`)
+  const condition = sql`${table.geohash} between cell_range.min and cell_range.max
+    and ${isWithinDistance(table, center, radiusM)}`
+  return sql`select result.* from (values ${sql.join(rangeRows, sql`, `)}) as cell_range (min, max),
+    lateral (${buildSubquery(condition)}) as result`
 }

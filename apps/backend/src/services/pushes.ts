@@ -2,7 +2,7 @@ import { LOST_ALERT_RADIUS_M, POISON_ALERT_RADIUS_M, type Coordinates } from '@p
 import { and, eq, not, sql, type SQL } from 'drizzle-orm'
 import { UnregisteredTokenError } from '../adapters/push-sender'
 import type { QueryExecutor, Transaction } from '../database/connection'
-import { getCircleRangeConditions, isWithinDistance } from '../database/geo-conditions'
+import { buildRadiusQuery } from '../database/geo-conditions'
 import type { JobPayloads } from '../database/job-queue'
 import { blocks, devices, lostAlerts, points } from '../database/schema'
 import type { ServiceContext } from './context'
@@ -25,15 +25,14 @@ interface AlertArea extends Coordinates {
 }
 
 /** Aggregates in SQL, because a result row per device costs as much as the index scan itself. */
-async function selectRecipients(
-  executor: QueryExecutor,
-  deviceSource: SQL,
-  condition: SQL
-): Promise<RecipientGroup[]> {
+function buildRecipientQuery(condition: SQL): SQL {
   // registerDeviceSchema accepts no space in a token.
-  const { rows } = await executor.execute<PayloadVariant & { tokens: string }>(sql`
-    select ${devices.platform}, ${devices.language}, string_agg(${devices.pushToken}, ' ') as tokens
-    from ${deviceSource} where ${condition} group by 1, 2`)
+  return sql`select platform, language, string_agg(push_token, ' ') as tokens
+    from ${devices} where ${condition} group by platform, language`
+}
+
+async function selectRecipients(executor: QueryExecutor, query: SQL): Promise<RecipientGroup[]> {
+  const { rows } = await executor.execute<PayloadVariant & { tokens: string }>(query)
   return rows.map(({ tokens, ...variant }) => ({ ...variant, pushTokens: tokens.split(' ') }))
 }
 
@@ -42,18 +41,12 @@ export function findAlertRecipients(
   executor: QueryExecutor,
   area: AlertArea
 ): Promise<RecipientGroup[]> {
-  const rangeQueries = getCircleRangeConditions(devices.geohash, area, area.radiusM).map(
-    isInRange => sql`select push_token, platform, language, user_id, lat, lng
-      from ${devices} where ${isInRange}`
+  const isEligible = sql`${devices.userId} <> ${area.ownerId} and ${devices.userId} <> all(array(
+    select ${blocks.userId} from ${blocks} where ${blocks.blockedUserId} = ${area.ownerId}))`
+  const query = buildRadiusQuery(devices, area, area.radiusM, isNear =>
+    buildRecipientQuery(sql`${isNear} and ${isEligible}`)
   )
-  const blockingUserIds = sql`array(
-    select ${blocks.userId} from ${blocks} where ${blocks.blockedUserId} = ${area.ownerId})`
-  return selectRecipients(
-    executor,
-    sql`(${sql.join(rangeQueries, sql` union all `)}) as ${devices}`,
-    sql`${isWithinDistance(devices, area, area.radiusM)}
-      and ${devices.userId} <> ${area.ownerId} and ${devices.userId} <> all(${blockingUserIds})`
-  )
+  return selectRecipients(executor, query)
 }
 
 function toPushJobs(groups: RecipientGroup[], { url, texts }: PushMessage): JobPayloads['push'][] {
@@ -101,8 +94,7 @@ export async function enqueueTagScanPushes(
 ): Promise<void> {
   const recipients = await selectRecipients(
     transaction,
-    sql`${devices}`,
-    eq(devices.userId, tag.ownerId)
+    buildRecipientQuery(eq(devices.userId, tag.ownerId))
   )
   const jobs = toPushJobs(recipients, createTagScanMessage(tag))
   // The finder is with the pet now, so these go ahead of the backlog of an alert.
