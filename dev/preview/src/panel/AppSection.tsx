@@ -25,8 +25,7 @@ export function AppSection({ preview: { device, runtime } }: { preview: Preview 
   }
 
   function confirmErase(): void {
-    if (confirm('Erase all pets, records, photos and settings in this preview?'))
-      runAction(eraseDevice)
+    if (confirm('Erase all pets, records, photos and settings in this preview?')) eraseDevice()
   }
 
   return (

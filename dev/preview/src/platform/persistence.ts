@@ -15,7 +15,7 @@ import { fetchBytes } from './fetch-bytes'
 import { browserFileStore } from './file-store'
 
 const STORAGE_KEY = 'patiyol-preview-device'
-const persistence = new AbortController()
+const ERASE_FLAG_KEY = 'patiyol-preview-erase'
 
 async function replaceDatabase(sourceDatabase: SQLiteDatabase): Promise<void> {
   await backupDatabaseAsync({ sourceDatabase, destDatabase: await openAppDatabase() })
@@ -37,7 +37,16 @@ async function importSnapshot(snapshotId: string): Promise<DeviceState> {
   return manifest.state
 }
 
+async function deleteStoredData(): Promise<void> {
+  await replaceDatabase(await openDatabaseAsync(':memory:'))
+  await browserFileStore.removePath({ root: 'documents', path: '' })
+  await browserFileStore.removePath({ root: 'cache', path: '' })
+  localStorage.removeItem(STORAGE_KEY)
+  sessionStorage.removeItem(ERASE_FLAG_KEY)
+}
+
 export async function loadDeviceState(): Promise<Partial<DeviceState>> {
+  if (sessionStorage.getItem(ERASE_FLAG_KEY)) await deleteStoredData()
   const snapshotId = new URLSearchParams(location.search).get('snapshot')
   if (snapshotId) return importSnapshot(snapshotId)
   return {
@@ -51,19 +60,14 @@ export async function loadDeviceState(): Promise<Partial<DeviceState>> {
 /** Saves when the page is hidden or unloaded: a replay changes the state several times a second. */
 export function persistDeviceState(store: DeviceStore): void {
   for (const eventName of ['pagehide', 'visibilitychange']) {
-    window.addEventListener(
-      eventName,
-      () => localStorage.setItem(STORAGE_KEY, JSON.stringify(store.getState())),
-      { signal: persistence.signal }
+    window.addEventListener(eventName, () =>
+      localStorage.setItem(STORAGE_KEY, JSON.stringify(store.getState()))
     )
   }
 }
 
-export async function eraseDevice(): Promise<void> {
-  await replaceDatabase(await openDatabaseAsync(':memory:'))
-  await browserFileStore.removePath({ root: 'documents', path: '' })
-  await browserFileStore.removePath({ root: 'cache', path: '' })
-  persistence.abort()
-  localStorage.removeItem(STORAGE_KEY)
+/** The next launch deletes the data, so that no query of the running app finds its table gone. */
+export function eraseDevice(): void {
+  sessionStorage.setItem(ERASE_FLAG_KEY, 'true')
   location.reload()
 }
