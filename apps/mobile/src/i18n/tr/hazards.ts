@@ -68,7 +68,7 @@ export const hazards: Translation<typeof source> = {
     deleteQuestion: 'Gönderilmemiş bildirim silinsin mi?',
   },
   nearby: {
-    title: 'Yakındaki tehlikeler',
+    title: 'Tehlike listesi',
     fromYou: '3 km çevrendekiler, yakından uzağa',
     fromCenter: 'Harita merkezinin 3 km çevresi, yakından uzağa',
     confirmations: '{{count}}\u00a0doğrulama',

@@ -87,7 +87,7 @@ test('a hazard opens as a sheet, a list row, a screen and a report form', async 
   expect(await screen.findByText('Tehlikeler gizlendi')).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: 'Zehir şüphesi' })).toBeNull()
 
-  await pressButton('Yakındaki tehlikeler')
+  await pressButton('Tehlike listesi')
   await pressButton(/Zehir şüphesi/)
   expect(await screen.findByRole('heading', { name: 'Tehlike bildirimi' })).toBeOnTheScreen()
   await pressButton('Daha fazla')

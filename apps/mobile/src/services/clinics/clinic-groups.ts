@@ -8,7 +8,7 @@ import {
 } from '@patiyol/shared'
 
 /** A visible list is refetched each minute, so this tolerates one failed request. */
-export const OPEN_STATUS_TTL_MS = 2 * MINUTE_MS
+const OPEN_STATUS_TTL_MS = 2 * MINUTE_MS
 
 /** `stale` was open when the list was fetched, and may have closed since. */
 export const CLINIC_AVAILABILITIES = ['open', 'stale', 'unknown'] as const
