@@ -8,6 +8,9 @@ import { recordError } from '../crash-reports'
 import { readDealCatalog, writeDealCatalog, type DealCatalog } from './deal-catalog-file'
 import { reconcileSavedDeals } from './saved-deals'
 
+/** Serializing a long list blocks the JavaScript thread, so the list is drawn first. */
+const WRITE_DELAY_MS = 100
+
 interface DealCatalogState {
   /** Undefined until the file has been read; null when no list was ever downloaded. */
   catalog: DealCatalog | null | undefined
@@ -49,6 +52,7 @@ async function revalidateCatalog(context: ServiceContext): Promise<void> {
   // The list shows at once. Its ETag waits for the file, or a 304 would hide a failed write.
   store.setState({ catalog: { ...catalog, etag: null } })
   await reconcileSavedDeals(context, catalog.deals)
+  await new Promise<void>(resolve => setTimeout(resolve, WRITE_DELAY_MS))
   await writeDealCatalog(platform.files, catalog)
   store.setState({ catalog })
 }
