@@ -39,7 +39,7 @@ function formatSpokenDuration(i18n: I18n, durationMs: number): string {
     .join(' ')
 }
 
-export function formatAnnouncement(i18n: I18n, { kind, distanceM, durationMs }: Milestone): string {
+function formatAnnouncement(i18n: I18n, { kind, distanceM, durationMs }: Milestone): string {
   return i18n.t(`walks.voice.milestones.${kind}`, {
     distance: formatSpokenDistance(i18n, distanceM),
     duration: formatSpokenDuration(i18n, durationMs),
