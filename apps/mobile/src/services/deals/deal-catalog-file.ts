@@ -15,9 +15,13 @@ export interface DealCatalog {
   deals: Deal[]
 }
 
+export async function hasDealCatalog(files: FileStore): Promise<boolean> {
+  return (await files.getUri(DEAL_CATALOG_FILE)) !== null
+}
+
 /** Rejects when an interrupted write has left incomplete JSON. */
 export async function readDealCatalog(files: FileStore): Promise<DealCatalog | null> {
-  if ((await files.getUri(DEAL_CATALOG_FILE)) === null) return null
+  if (!(await hasDealCatalog(files))) return null
   return JSON.parse(await files.readText(DEAL_CATALOG_FILE)) as DealCatalog
 }
 

@@ -8,6 +8,7 @@ import { importDeals } from '../../../../backend/src/services/deals/deal-import'
 import { selectSavedDeals } from '../../database/repositories/deals'
 import { getApiClient } from '../account/session'
 import { syncNotifications } from '../notifications/sync-notifications'
+import { updateSettings } from '../settings/settings'
 import { copyDealCode } from './copy-deal-code'
 import { getDealCatalogStore, loadDealCatalog, refreshDealCatalog } from './deal-catalog'
 import { DEAL_CATALOG_FILE } from './deal-catalog-file'
@@ -169,7 +170,7 @@ describe('deal reminders', () => {
     }
   })
 
-  it('are the only reason to refresh the catalog outside the deal screens', async () => {
+  it('are the only reason to refresh a cached catalog outside the deal screens', async () => {
     const { context, platform, deal } = await launchWithCatalog()
     const request = vi.spyOn(getApiClient(context), 'requestIfChanged')
     startDealSync(context)
@@ -181,6 +182,18 @@ describe('deal reminders', () => {
     platform.controls.setForeground(true)
     await expect.poll(() => listReminderTimes(context), { timeout: 15_000 }).toEqual([])
   })
+})
+
+it('downloads the first catalog after onboarding', async () => {
+  const { context } = await createSeededPlatform({
+    apiUrl: backend.url,
+    timestampMs: NOW_MS,
+    isOnboarded: false,
+  })
+  startDealSync(context)
+  await updateSettings(context, { isOnboarded: true })
+  await expect.poll(() => getCatalog(context)?.etag, { timeout: 15_000 }).toBeTruthy()
+  expect(await loadCachedDeals(context.platform)).toMatchObject([{ code: 'MAMA3' }])
 })
 
 it('copies a code offline without an error', async () => {

@@ -3,23 +3,35 @@ import { readClock } from '../../store/clock-store'
 import type { ServiceContext } from '../context'
 import { recordUnexpectedError } from '../server/request-errors'
 import { refreshDealCatalog } from './deal-catalog'
+import { hasDealCatalog } from './deal-catalog-file'
 import { getDealNotifications } from './deal-notifications'
 
-async function refreshIfReminderPending(context: ServiceContext): Promise<void> {
+async function hasPendingReminder(context: ServiceContext): Promise<boolean> {
   const clock = readClock(context.platform.clock)
   const reminders = await getDealNotifications(context, clock)
-  if (reminders.some(({ timestampMs }) => timestampMs > clock.nowMs))
+  return reminders.some(({ timestampMs }) => timestampMs > clock.nowMs)
+}
+
+async function refreshCatalogIfNeeded(context: ServiceContext): Promise<void> {
+  if ((await hasPendingReminder(context)) || !(await hasDealCatalog(context.platform.files)))
     await refreshDealCatalog(context)
 }
 
-/** Cancels or moves the reminder of a withdrawn or extended deal without a visit to the Deals tab. */
+/**
+ * Without a visit to the Deals tab, downloads the first catalog, and cancels or moves the reminder
+ * of a withdrawn or extended deal.
+ */
 export function startDealSync(context: ServiceContext): Unsubscribe {
   function requestRefresh(isForeground: boolean): void {
-    if (!isForeground) return
-    refreshIfReminderPending(context).catch((error: unknown) =>
-      recordUnexpectedError(context, error)
-    )
+    if (!isForeground || !context.settingsStore.getState().isOnboarded) return
+    refreshCatalogIfNeeded(context).catch((error: unknown) => recordUnexpectedError(context, error))
   }
   requestRefresh(true)
-  return context.platform.lifecycle.subscribe(requestRefresh)
+  const subscriptions = [
+    context.platform.lifecycle.subscribe(requestRefresh),
+    context.settingsStore.subscribe((current, previous) => {
+      if (current.isOnboarded !== previous.isOnboarded) requestRefresh(true)
+    }),
+  ]
+  return () => subscriptions.forEach(unsubscribe => unsubscribe())
 }
