@@ -37,11 +37,16 @@ async function importSnapshot(snapshotId: string): Promise<DeviceState> {
   return manifest.state
 }
 
+function readStoredState(): Partial<DeviceState> {
+  return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}') as Partial<DeviceState>
+}
+
 async function deleteStoredData(): Promise<void> {
   await replaceDatabase(await openDatabaseAsync(':memory:'))
   await browserFileStore.removePath({ root: 'documents', path: '' })
   await browserFileStore.removePath({ root: 'cache', path: '' })
-  localStorage.removeItem(STORAGE_KEY)
+  // The backend's address is a build setting, which a fresh install keeps.
+  localStorage.setItem(STORAGE_KEY, JSON.stringify({ apiUrl: readStoredState().apiUrl }))
   sessionStorage.removeItem(ERASE_FLAG_KEY)
 }
 
@@ -52,7 +57,7 @@ export async function loadDeviceState(): Promise<Partial<DeviceState>> {
   return {
     language: new Intl.Locale(navigator.language).language,
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-    ...(JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}') as Partial<DeviceState>),
+    ...readStoredState(),
     isForeground: true,
   }
 }
