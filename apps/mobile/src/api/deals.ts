@@ -6,7 +6,6 @@ import {
   type Deal,
   type DealFeedback,
 } from '@patiyol/shared'
-import { z } from 'zod'
 import type { ApiClient, TaggedData } from './client'
 
 /** The list is the largest response of the API, and is often requested indoors on a weak signal. */
@@ -18,8 +17,7 @@ export function fetchDealsIfChanged(
   etag: string | null
 ): Promise<TaggedData<{ items: Deal[] }> | null> {
   return api.requestIfChanged(
-    // Validation is the largest cost of a long list, and the compiled parser more than halves it.
-    z.compile(dealListSchema),
+    dealListSchema,
     { path: '/deals', token: null, timeoutMs: LIST_TIMEOUT_MS },
     etag
   )
