@@ -1,15 +1,21 @@
 import type { LucideIcon } from 'lucide-react-native'
 import PawPrint from 'lucide-react-native/icons/paw-print'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import Svg, { Circle, Path } from 'react-native-svg'
 import { usePalette } from '../../hooks/use-theme'
 import { TONES, type Tone } from '../../theme/colors'
 import { Icon } from './Icon'
+import { IconTile } from './IconTile'
+
+/** On a shorter window the full drawing pushes an empty state's action out of view. */
+const MIN_WINDOW_HEIGHT = 700
 
 export function Illustration({ icon, tone }: { icon: LucideIcon; tone: Tone }): ReactElement {
   const palette = usePalette()
   const { foreground, background } = TONES[tone]
+  const windowHeight = useWindowDimensions().height
+  if (windowHeight < MIN_WINDOW_HEIGHT) return <IconTile icon={icon} tone={tone} size={64} />
   return (
     <View aria-hidden className="h-[140px] w-[200px]">
       <Svg width={200} height={140} viewBox="0 0 200 140">
