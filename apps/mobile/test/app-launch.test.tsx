@@ -1,7 +1,8 @@
 import { expect, test } from '@jest/globals'
 import { fireEvent, screen } from '@testing-library/react-native'
 import { PALETTES } from '../src/theme/colors'
-import { renderApp } from './render-app'
+import { FAKE_VIEWS } from './fake-views'
+import { renderApp, takeErrors } from './render-app'
 
 test('a fresh install shows onboarding in the language of the device', async () => {
   await renderApp({ isOnboarded: false, language: 'tr' })
@@ -19,4 +20,24 @@ test('a launch link opens its screen, styled by NativeWind in the stored theme',
     node => node.props.style?.backgroundColor === PALETTES.oled.surface
   )
   expect(cards).not.toHaveLength(0)
+})
+
+test('a render error is reported, and Try again returns to the records', async () => {
+  function FailingMapView() {
+    throw new Error('MapView failed to render')
+  }
+  const { platform } = await renderApp({
+    pets: [{ name: 'Boncuk' }],
+    views: { ...FAKE_VIEWS, MapView: FailingMapView },
+    url: 'patiyol://map',
+  })
+
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen()
+  expect(platform.controls.getRecordings().crashes).toEqual([
+    expect.stringContaining('MapView failed to render'),
+  ])
+  for (const error of takeErrors()) expect(error).toContain('MapView failed to render')
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }))
+  expect(await screen.findByRole('radio', { name: 'Boncuk' })).toBeOnTheScreen()
 })

@@ -30,7 +30,8 @@ interface RenderOptions extends SeedOptions {
 
 const errors: string[] = []
 
-function takeErrors(): string[] {
+/** Returns the console errors and crash reports so far, which then no longer fail the test. */
+export function takeErrors(): string[] {
   return errors.splice(0)
 }
 
