@@ -1,5 +1,6 @@
 import { expect, test } from '@jest/globals'
 import { fireEvent, screen } from '@testing-library/react-native'
+import { overlayStore, showToast } from '../src/store/overlay-store'
 import { PALETTES } from '../src/theme/colors'
 import { FAKE_VIEWS } from './fake-views'
 import { renderApp, takeErrors } from './render-app'
@@ -40,4 +41,14 @@ test('a render error is reported, and Try again returns to the records', async (
 
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }))
   expect(await screen.findByRole('radio', { name: 'Boncuk' })).toBeOnTheScreen()
+})
+
+test('opening a sheet dismisses an earlier toast', async () => {
+  await renderApp({ url: 'patiyol://settings' })
+  const row = await screen.findByText('Your weight')
+
+  showToast({ message: 'Saved' })
+  fireEvent.press(row)
+
+  expect(overlayStore.getState().toast).toBeNull()
 })

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useBackHandler } from '../../hooks/use-back-handler'
+import { dismissToast } from '../../store/overlay-store'
 import { AppText } from './AppText'
 import { IconButton } from './IconButton'
 
@@ -74,6 +75,8 @@ export function Sheet({
     const phase = phaseRef.current
     if (isOpen && phase === 'closed') {
       phaseRef.current = 'open'
+      // An earlier toast would put its Undo over the sheet's controls.
+      dismissToast()
       Keyboard.dismiss()
       modalRef.current?.present()
     } else if (!isOpen && phase === 'open') {
