@@ -1,4 +1,5 @@
 import type { DevicePlatform, Language } from '@patiyol/shared'
+import type { NotNull } from 'drizzle-orm'
 import {
   doublePrecision,
   index,
@@ -7,6 +8,7 @@ import {
   text,
   timestamp,
   uuid,
+  type PgUUIDBuilderInitial,
 } from 'drizzle-orm/pg-core'
 import { geohash, WITH_TIME_ZONE } from './columns'
 
@@ -15,6 +17,13 @@ export const users = pgTable('users', {
   email: text().notNull().unique(),
   createdAt: timestamp(WITH_TIME_ZONE).notNull(),
 })
+
+/** A required foreign key whose row is deleted with the account. */
+export function createUserReference(): NotNull<PgUUIDBuilderInitial<''>> {
+  return uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' })
+}
 
 export const signInCodes = pgTable('sign_in_codes', {
   emailHash: text().primaryKey(),
@@ -28,9 +37,7 @@ export const sessions = pgTable(
   'sessions',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserReference(),
     tokenHash: text().notNull().unique('sessions_token_hash_unique'),
     lastUsedAt: timestamp(WITH_TIME_ZONE).notNull(),
   },
@@ -45,9 +52,7 @@ export const devices = pgTable(
       .notNull()
       .unique('devices_session_id_unique')
       .references(() => sessions.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserReference(),
     platform: text().$type<DevicePlatform>().notNull(),
     language: text().$type<Language>().notNull(),
     lat: doublePrecision(),

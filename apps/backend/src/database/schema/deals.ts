@@ -12,7 +12,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core'
-import { users } from './accounts'
+import { createUserReference } from './accounts'
 import { WITH_TIME_ZONE } from './columns'
 
 export const deals = pgTable(
@@ -47,9 +47,7 @@ export const dealAnswers = pgTable(
     dealId: uuid()
       .notNull()
       .references(() => deals.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserReference(),
     worked: boolean().notNull(),
     createdAt: timestamp(WITH_TIME_ZONE).notNull(),
   },

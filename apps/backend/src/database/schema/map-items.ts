@@ -25,7 +25,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core'
-import { users } from './accounts'
+import { createUserReference, users } from './accounts'
 import { geohash, WITH_TIME_ZONE } from './columns'
 
 export const media = pgTable(
@@ -52,9 +52,7 @@ export const points = pgTable(
   'points',
   {
     ...mapItemColumns,
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ownerId: createUserReference(),
     kind: text().$type<PointKind>().notNull(),
     title: text(),
     note: text(),
@@ -93,9 +91,7 @@ export const hazardVotes = pgTable(
     pointId: uuid()
       .notNull()
       .references(() => points.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserReference(),
     vote: text().$type<HazardVote>().notNull(),
   },
   table => [primaryKey({ columns: [table.pointId, table.userId] }), index().on(table.userId)]
@@ -128,9 +124,7 @@ export const strayCaregivers = pgTable(
     strayId: uuid()
       .notNull()
       .references(() => strays.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserReference(),
   },
   table => [primaryKey({ columns: [table.strayId, table.userId] }), index().on(table.userId)]
 )
@@ -139,9 +133,7 @@ export const lostAlerts = pgTable(
   'lost_alerts',
   {
     ...mapItemColumns,
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ownerId: createUserReference(),
     petId: uuid().notNull(),
     petName: text().notNull(),
     species: text().$type<Species>().notNull(),

@@ -9,7 +9,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core'
-import { users } from './accounts'
+import { createUserReference } from './accounts'
 import { WITH_TIME_ZONE } from './columns'
 
 export const reports = pgTable(
@@ -17,9 +17,7 @@ export const reports = pgTable(
   {
     itemId: uuid().notNull(),
     itemKind: text().$type<SharedItemKind>().notNull(),
-    reporterId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    reporterId: createUserReference(),
     reason: text().$type<ReportReason>().notNull(),
     note: text(),
     isClosed: boolean().notNull().default(false),
@@ -32,12 +30,8 @@ export const blocks = pgTable(
   'blocks',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    blockedUserId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserReference(),
+    blockedUserId: createUserReference(),
     itemKind: text().$type<SharedItemKind>().notNull(),
     createdAt: timestamp(WITH_TIME_ZONE).notNull(),
   },

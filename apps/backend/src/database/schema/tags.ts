@@ -8,16 +8,14 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core'
-import { users } from './accounts'
+import { createUserReference } from './accounts'
 import { WITH_TIME_ZONE } from './columns'
 
 export const tags = pgTable(
   'tags',
   {
     id: text().primaryKey(),
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ownerId: createUserReference(),
     petId: uuid().notNull(),
     petName: text().notNull(),
     contactPhone: text().notNull(),
