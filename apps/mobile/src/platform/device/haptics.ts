@@ -1,11 +1,30 @@
-import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics'
-import { Vibration } from 'react-native'
+import {
+  AndroidHaptics,
+  notificationAsync,
+  NotificationFeedbackType,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics'
+import { Platform, Vibration } from 'react-native'
 import type { HapticKind, Haptics } from '../feedback'
 import { isForeground } from './system'
 
+const MIN_CONFIRM_API_LEVEL = 30
+
+// On Android, the cross-platform functions drive the vibrator and ignore the touch feedback setting.
 const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
-  selection: selectionAsync,
-  success: () => notificationAsync(NotificationFeedbackType.Success),
+  selection: () =>
+    Platform.OS === 'android'
+      ? performAndroidHapticsAsync(AndroidHaptics.Context_Click)
+      : selectionAsync(),
+  success: () =>
+    Platform.OS === 'android'
+      ? performAndroidHapticsAsync(
+          Platform.Version >= MIN_CONFIRM_API_LEVEL
+            ? AndroidHaptics.Confirm
+            : AndroidHaptics.Virtual_Key
+        )
+      : notificationAsync(NotificationFeedbackType.Success),
   // The iOS feedback generators do nothing in the background.
   warning: async () =>
     isForeground() ? notificationAsync(NotificationFeedbackType.Warning) : Vibration.vibrate(),
