@@ -7,7 +7,10 @@ async function sendError(error: unknown): Promise<void> {
 
 async function setCollectionEnabled(isEnabled: boolean): Promise<void> {
   const crashlytics = await import('@react-native-firebase/crashlytics')
-  await crashlytics.setCrashlyticsCollectionEnabled(crashlytics.getCrashlytics(), isEnabled)
+  const instance = crashlytics.getCrashlytics()
+  await crashlytics.setCrashlyticsCollectionEnabled(instance, isEnabled)
+  // The SDK stores native crashes while collection is off, and uploads them once it is on again.
+  if (!isEnabled) await crashlytics.deleteUnsentReports(instance)
 }
 
 /** A build without Firebase does not link its native modules, and importing them would throw. */
