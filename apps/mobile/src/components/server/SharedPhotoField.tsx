@@ -34,8 +34,7 @@ export function SharedPhotoField({
       maxCount: maxCount - value.length,
       maxWidthPx: MEDIA_WIDTH_PX,
     })
-    // Older Android pickers ignore the selection limit.
-    if (photos.length > 0) onChange([...value, ...photos].slice(0, maxCount))
+    if (photos.length > 0) onChange([...value, ...photos])
   }
 
   return (

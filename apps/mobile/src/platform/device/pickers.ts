@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto'
 import { getDocumentAsync } from 'expo-document-picker'
+import { File } from 'expo-file-system'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import { launchImageLibraryAsync } from 'expo-image-picker'
 import type { FileLocation, Pickers } from '../files'
@@ -37,11 +38,14 @@ export const pickers: Pickers = {
       mediaTypes: ['images'],
       allowsMultipleSelection: maxCount > 1,
       selectionLimit: maxCount,
+      orderedSelection: maxCount > 1,
     })
     const photos: FileLocation[] = []
     // One at a time: a decoded camera photo takes up to 200 MB.
-    for (const { uri } of assets?.slice(0, maxCount) ?? []) {
+    for (const { uri, type } of assets ?? []) {
       photos.push(await moveToCache(await encodeJpeg(uri, maxWidthPx), '.jpg'))
+      // The picker's copy has the metadata. Android makes no copy of a file of unknown type.
+      if (type === 'image') new File(uri).delete()
     }
     return photos
   },
