@@ -81,7 +81,7 @@ test('deleting a pet asks first and selects the remaining pet', async ({ launchA
 test('theme, language and walker weight apply at once and survive a relaunch', async ({
   launchApp,
 }) => {
-  const { page, reloadApp } = await launchApp()
+  const { page, device, reloadApp } = await launchApp()
   await page.getByRole('button', { name: 'Settings' }).click()
   await page.getByRole('button', { name: 'Your weight' }).click()
   await page.getByLabel('Your weight (kg)').fill('82,5')
@@ -93,6 +93,7 @@ test('theme, language and walker weight apply at once and survive a relaunch', a
     'color',
     'rgb(240, 246, 252)'
   )
+  expect(await device.getState()).toMatchObject({ colorScheme: 'dark' })
   await expectAccessible(page)
 
   await reloadApp()

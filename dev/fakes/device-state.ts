@@ -31,6 +31,7 @@ export interface DeviceState {
   isForeground: boolean
   isOnline: boolean
   isCrashReportingEnabled: boolean
+  colorScheme: 'light' | 'dark'
   clipboardText: string
   secureItems: Record<string, string>
   cacheItems: Record<string, string>
@@ -68,6 +69,7 @@ export function createDeviceStore(
     isForeground: true,
     isOnline: true,
     isCrashReportingEnabled: true,
+    colorScheme: 'light',
     clipboardText: '',
     secureItems: {},
     cacheItems: {},

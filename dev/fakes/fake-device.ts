@@ -105,6 +105,7 @@ export function createFakeDevice(
     },
     clipboard: { copyText: async clipboardText => store.setState({ clipboardText }) },
     getDeviceLanguages: () => [store.getState().language],
+    setColorScheme: colorScheme => store.setState({ colorScheme }),
     openSqlite: () => (connection ??= openSqlite().then(sqliteFaults.wrapConnection)),
     secureStorage: createFakeStorage(store, 'secureItems'),
     cacheStorage: createFakeStorage(store, 'cacheItems'),

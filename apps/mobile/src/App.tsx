@@ -19,6 +19,9 @@ type StartupState = { status: 'pending' | 'failed' } | { status: 'ready'; contex
 
 function AppContent({ context }: { context: ServiceContext }): ReactElement {
   const themeName = useStore(context.settingsStore, settings => settings.theme)
+  useEffect(() => {
+    context.platform.setColorScheme(themeName === 'oled' ? 'dark' : 'light')
+  }, [context, themeName])
   return (
     <ThemeProvider themeName={themeName}>
       <ErrorBoundary onError={error => recordError(context.platform, error)}>

@@ -30,6 +30,8 @@ export interface PlatformAdapters {
   createUuid(): string
   /** ISO 639-1 codes in the user's order of preference. */
   getDeviceLanguages(): string[]
+  /** Themes what the system draws for the app: dialogs, menus and Android's navigation bar. */
+  setColorScheme(colorScheme: 'light' | 'dark'): void
   /** Resolves to the same connection on every call. */
   openSqlite(): Promise<SqliteConnection>
   /** For the session token. */

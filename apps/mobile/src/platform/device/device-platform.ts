@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { setStringAsync } from 'expo-clipboard'
 import { randomUUID } from 'expo-crypto'
 import { getLocales } from 'expo-localization'
-import { Platform } from 'react-native'
+import { Appearance, Platform } from 'react-native'
 import type { PlatformAdapters } from '../adapters'
 import { AndroidDateTimePicker } from './AndroidDateTimePicker'
 import { soundPlayer } from './audio'
@@ -39,6 +39,7 @@ export function createDevicePlatform(): PlatformAdapters {
     clipboard: { copyText: async text => void (await setStringAsync(text)) },
     createUuid: randomUUID,
     getDeviceLanguages: () => getLocales().flatMap(locale => locale.languageCode ?? []),
+    setColorScheme: Appearance.setColorScheme,
     openSqlite,
     secureStorage,
     cacheStorage: AsyncStorage,
