@@ -5,6 +5,7 @@ const DEVICE_TABLES = [
   'settings',
   'active_walks',
   'walk_event_batches',
+  'walk_checkpoints',
   'hazard_snapshots',
   'hazard_warnings',
   'hazard_drafts',

@@ -12,7 +12,9 @@ import {
   applyWalkEvent,
   countRoutePoints,
   createWalkSession,
+  decodeWalkSession,
   EMPTY_DRAWN_ROUTE,
+  encodeWalkSession,
   endSegment,
   findStationaryTail,
   getCurrentPaceSPerKm,
@@ -290,4 +292,22 @@ describe('stationary tail', () => {
   ])('%s is no tail', (_, events) => {
     expect(findStationaryTail(foldEvents([...fixes, ...events]))).toBeNull()
   })
+})
+
+test('a session that is encoded and decoded at any event folds to the same result', () => {
+  const actions = fc.array(
+    fc.tuple(fc.nat(120), fc.constantFrom('pee', 'undoPin', 'pause', 'resume'))
+  )
+  fc.assert(
+    fc.property(irregularFixes, actions, fc.nat(120), (fixes, indexedActions, splitIndex) => {
+      const events = fixes.flatMap((fix, index) => [
+        { kind: 'fix', ...fix },
+        ...indexedActions
+          .filter(([actionIndex]) => actionIndex === index)
+          .map(([, kind]) => ({ kind, t: fix.t })),
+      ])
+      const decoded = decodeWalkSession(encodeWalkSession(foldEvents(events.slice(0, splitIndex))))
+      expect(events.slice(splitIndex).reduce(applyWalkEvent, decoded)).toEqual(foldEvents(events))
+    })
+  )
 })

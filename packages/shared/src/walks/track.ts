@@ -91,7 +91,7 @@ function appendNode(path: PathNode, { lat, lng, t }: RoutePoint, minStepM: numbe
 }
 
 function getMedian(values: readonly number[]): number {
-  return Float64Array.from(values).sort()[Math.floor(values.length / 2)] ?? 0
+  return new Float64Array(values).sort()[Math.floor(values.length / 2)] ?? 0
 }
 
 function extendSegment(path: PathNode, filter: SegmentFilter, fix: LocationFix): Track {

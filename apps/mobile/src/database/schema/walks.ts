@@ -1,5 +1,5 @@
 import type { EncodedRoute, PottyPin, WalkEvent } from '@patiyol/shared'
-import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { customType, index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { pets } from './pets'
 
 export const walks = sqliteTable(
@@ -50,5 +50,20 @@ export const walkEventBatches = sqliteTable(
   table => [index('walk_event_batches_walk_id').on(table.walkId)]
 )
 
+// Drizzle's own blob column needs Node's Buffer.
+const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'blob' })
+
+/** A cache of the log's fold up to `lastBatchId`, which bounds the work of a recovery. */
+export const walkCheckpoints = sqliteTable('walk_checkpoints', {
+  walkId: text('walk_id')
+    .primaryKey()
+    .references(() => activeWalks.id, { onDelete: 'cascade' }),
+  appVersion: text('app_version').notNull(),
+  lastBatchId: integer('last_batch_id').notNull(),
+  state: text('state').notNull(),
+  path: bytes('path').notNull(),
+})
+
 export type Walk = typeof walks.$inferSelect
 export type ActiveWalkRow = typeof activeWalks.$inferSelect
+export type WalkCheckpointRow = typeof walkCheckpoints.$inferSelect

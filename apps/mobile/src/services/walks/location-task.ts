@@ -9,6 +9,7 @@ import type { ServiceContext } from '../context'
 import { recordError } from '../crash-reports'
 import { handleWalkPosition } from '../hazards/walk-hazards'
 import { announceMilestone } from './voice-announcements'
+import { writeCheckpointIfDue } from './walk-checkpoints'
 import {
   getWalkRecorder,
   MAX_RESTART_GAP_MS,
@@ -93,6 +94,9 @@ export function handleLocationFixes(context: ServiceContext, batch: LocationFix[
             if (walk.unsavedEvents.length === 0) recordError(platform, error)
             return { ...walk, unsavedEvents: [...walk.unsavedEvents, ...events] }
           })
+    if (storedWalk.unsavedEvents.length === 0) {
+      await writeCheckpointIfDue(context, walk.id, previous.session, walk.session)
+    }
     await announceMilestone(context, previous.session, walk.session)
     for (const fix of validFixes) await handleWalkPosition(context, { walkId: walk.id, fix })
     return walk.isInterrupted && events.length > 0 ? continueWalk(context, storedWalk) : storedWalk

@@ -8,6 +8,7 @@ import { createSeededPlatform } from '../../../../../dev/fakes/node/seeded-platf
 import { createRoute } from '../../../../../dev/fakes/routes'
 import { selectWalkEvents } from '../../database/repositories/active-walks'
 import { selectWalk } from '../../database/repositories/walks'
+import { walkCheckpoints } from '../../database/schema/walks'
 import { deletePet } from '../pets/delete-pet'
 import { updateSettings } from '../settings/settings'
 import { discardWalk, loadActiveWalk, recordWalkAction, saveWalk, startWalk } from './walk-actions'
@@ -237,5 +238,45 @@ describe('voice', () => {
 
   test('is silent when turned off', async () => {
     expect(await listUtterances({ settings: { isVoiceEnabled: false } })).toEqual([])
+  })
+})
+
+describe('checkpoints', () => {
+  /** 25 minutes in batches of 50 s, with a pin after each. */
+  async function recordLongWalk(app) {
+    for (let step = 0; step < 150; step += 5) {
+      await emitSteps(app, step, step + 4)
+      await recordWalkAction(app.context, 'pee')
+    }
+    return (await loadActiveWalk(app.context)).session
+  }
+  const listCheckpoints = app => app.context.database.read(db => db.select().from(walkCheckpoints))
+  const recoverSession = async app =>
+    (await loadActiveWalk((await relaunchApp(app, HOUR_MS)).context)).session
+
+  test('a recovery from the latest checkpoint equals the live session', async () => {
+    const app = await launchWithWalk()
+    const session = await recordLongWalk(app)
+    expect(await listCheckpoints(app)).toMatchObject([{ lastBatchId: 49 }])
+    expect(await recoverSession(app)).toEqual(session)
+    await finishWalk(app)
+    expect(await listCheckpoints(app)).toEqual([])
+  })
+
+  test('the checkpoint of another release is ignored', async () => {
+    const app = await launchWithWalk()
+    const session = await recordLongWalk(app)
+    await app.context.database.write(db =>
+      db.update(walkCheckpoints).set({ appVersion: '0.0.1', state: 'unreadable' })
+    )
+    expect(await recoverSession(app)).toEqual(session)
+  })
+
+  test('a batch that was not stored is in no checkpoint', async () => {
+    const app = await launchWithWalk()
+    await emitSteps(app, 0, 50)
+    app.platform.controls.failNextSqliteWrite('walk_event_batches')
+    await emitSteps(app, 51, 70)
+    expect(await listCheckpoints(app)).toEqual([])
   })
 })

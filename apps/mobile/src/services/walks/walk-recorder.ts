@@ -11,15 +11,12 @@ import {
   type WalkSession,
 } from '@patiyol/shared'
 import { createStore, type StoreApi } from 'zustand/vanilla'
-import {
-  insertWalkEvents,
-  selectActiveWalk,
-  selectWalkEvents,
-} from '../../database/repositories/active-walks'
+import { insertWalkEvents, selectActiveWalk } from '../../database/repositories/active-walks'
 import type { ActiveWalkRow } from '../../database/schema/walks'
 import { createSerialQueue } from '../../database/serial-queue'
 import { memoizeByContext, type ServiceContext } from '../context'
 import { recordError } from '../crash-reports'
+import { loadWalkSession } from './walk-checkpoints'
 
 /** When the OS restarts the location task within this time of a kill, recording continues. */
 export const MAX_RESTART_GAP_MS = 5 * MINUTE_MS
@@ -87,19 +84,20 @@ export function stopTracking({ platform }: ServiceContext): Promise<void> {
   return platform.location.stopTracking().catch((error: unknown) => recordError(platform, error))
 }
 
+async function loadStoredWalk(context: ServiceContext): Promise<ActiveWalk | null> {
+  const row = await context.database.read(selectActiveWalk)
+  if (!row) return null
+  const session = await loadWalkSession(context, row)
+  return {
+    ...replaceSession(createActiveWalk(row), session),
+    position: session.track.filter?.lastAcceptedFix ?? null,
+    isInterrupted: session.status !== 'ended',
+  }
+}
+
 async function recoverWalk(context: ServiceContext): Promise<ActiveWalk | null> {
-  const { database, platform } = context
-  const walk = await database.read(async db => {
-    const row = await selectActiveWalk(db)
-    if (!row) return null
-    const emptyWalk = createActiveWalk(row)
-    const session = (await selectWalkEvents(db, row.id)).reduce(applyWalkEvent, emptyWalk.session)
-    return {
-      ...replaceSession(emptyWalk, session),
-      position: session.track.filter?.lastAcceptedFix ?? null,
-      isInterrupted: session.status !== 'ended',
-    }
-  })
+  const { platform } = context
+  const walk = await loadStoredWalk(context)
   const canContinue =
     walk?.session.status === 'recording' &&
     platform.clock.getTimestampMs() - walk.session.lastEventMs <= MAX_RESTART_GAP_MS
