@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest'
 import { deleteAccount } from '../src/services/accounts'
 import {
+  banAccount,
   closeReports,
   listHiddenItems,
   listReportedItems,
@@ -123,4 +124,16 @@ it('bans an account, even across its deletion, and leaves its tags working', asy
   })
   await unbanAccount(backend.context, author.email)
   expect(await (await createUser(author.email)).getOutcome('GET /account')).toBe('200')
+})
+
+it('returns a hazard to the map when the account that resolved it is banned', async () => {
+  const [author, voter] = [await createUser(), await createUser()]
+  const { id } = await author.getBody('POST /points', buildHazard({ hazardType: 'glass' }))
+  await voter.getBody(`PATCH /points/${id}`, { action: 'resolve' })
+  expect(await countListedItems(author)).toBe(0)
+
+  await banAccount(backend.context, voter.email)
+  expect(await author.getBody(`GET /points?geohash=${MODA_CELL}`)).toMatchObject({
+    items: [{ id, active: true, isReportedGone: false }],
+  })
 })

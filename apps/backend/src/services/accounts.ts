@@ -29,7 +29,7 @@ export async function deleteAccount(context: ServiceContext, email: string): Pro
     await transaction.select().from(strays).where(eq(strays.ownerId, user.id)).for('update')
     const items = await findMapItems(transaction, table => eq(table.ownerId, user.id))
 
-    const votedHazards = await withdrawAllVotes(transaction, user.id)
+    const votedHazards = await withdrawAllVotes(transaction, user.id, { canReopen: false })
     const otherCaregivers = transaction
       .select()
       .from(strayCaregivers)

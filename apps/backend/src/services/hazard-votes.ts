@@ -79,10 +79,11 @@ export async function withdrawVote(
   }
 }
 
-/** For account deletion, which reopens no hazard. Returns the hazards that had a vote. */
+/** Returns the hazards that had a vote. `canReopen` reopens those that lose their quorum. */
 export async function withdrawAllVotes(
   transaction: Transaction,
-  userId: string
+  userId: string,
+  { canReopen }: { canReopen: boolean }
 ): Promise<PointRow[]> {
   const pointIds = transaction
     .select({ id: hazardVotes.pointId })
@@ -95,10 +96,14 @@ export async function withdrawAllVotes(
     .orderBy(points.id)
     .for('update')
   for (const hazard of hazards) {
-    const changes = await withdrawVote(transaction, userId, hazard)
+    const { isResolved = hazard.isResolved, ...changes } = await withdrawVote(
+      transaction,
+      userId,
+      hazard
+    )
     await transaction
       .update(points)
-      .set({ ...changes, isResolved: hazard.isResolved })
+      .set({ ...changes, isResolved: canReopen ? isResolved : hazard.isResolved })
       .where(eq(points.id, hazard.id))
   }
   return hazards

@@ -6,6 +6,7 @@ import { bans, reports, sessions, strayCaregivers, users } from '../database/sch
 import { InputError } from '../errors'
 import type { AdminContext } from './context'
 import { hashText } from './hashing'
+import { withdrawAllVotes } from './hazard-votes'
 import {
   findMapItems,
   getMapItemTable,
@@ -96,7 +97,14 @@ export function banAccount(context: AdminContext, email: string): Promise<number
       .onConflictDoNothing()
     await transaction.delete(sessions).where(eq(sessions.userId, user.id))
     await transaction.delete(strayCaregivers).where(eq(strayCaregivers.userId, user.id))
-    await context.jobQueue.enqueueJobs(transaction, 'realtime', [{ disconnectedUserId: user.id }])
+    const votedHazards = await withdrawAllVotes(transaction, user.id, { canReopen: true })
+    await context.jobQueue.enqueueJobs(transaction, 'realtime', [
+      { disconnectedUserId: user.id },
+      ...votedHazards.map(({ id, kind, geohash }) => ({
+        eventName: 'point:updated' as const,
+        event: { id, kind, geohash },
+      })),
+    ])
     const items = await findMapItems(transaction, table => eq(table.ownerId, user.id))
     for (const item of items) await updateVisibility(context, transaction, item, true)
     return items.length
