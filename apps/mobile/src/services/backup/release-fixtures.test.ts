@@ -15,9 +15,9 @@ const FIXTURE_DIRECTORY = path.join(import.meta.dirname, '../../../test/fixtures
 
 afterEach(disposeFakePlatforms)
 
-function openReleaseDatabase() {
+function openReleaseDatabase(fileName = 'release-1.0.db') {
   const directory = mkdtempSync(path.join(tmpdir(), 'patiyol-release-'))
-  copyFileSync(path.join(FIXTURE_DIRECTORY, 'release-1.0.db'), path.join(directory, 'patiyol.db'))
+  copyFileSync(path.join(FIXTURE_DIRECTORY, fileName), path.join(directory, 'patiyol.db'))
   return createSeededPlatform({ directory })
 }
 
@@ -39,6 +39,7 @@ async function listColumns({ platform }) {
 
 test.each([
   ['database', openReleaseDatabase],
+  ['schema 2 database', () => openReleaseDatabase('release-1.0-schema-2.db')],
   ['backup', restoreReleaseBackup],
 ])('the %s of release 1.0 gives its records, due dates and settings', async (_name, loadDevice) => {
   const { context } = await loadDevice()

@@ -1,5 +1,4 @@
 import {
-  applyWalkEvent,
   createWalkSession,
   EMPTY_DRAWN_ROUTE,
   MINUTE_MS,
