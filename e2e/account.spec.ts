@@ -54,7 +54,7 @@ test('signing in, allowing alerts and deleting the account leave local records a
   await device.openDeepLink('patiyol://settings')
   await getButton(page, 'Delete account').click()
   await getButton(page.getByRole('alertdialog'), 'Delete account').click()
-  await expect(getVisibleText(page, 'Your account was deleted.')).toBeVisible()
+  await expect(getVisibleText(page, 'Your account was deleted')).toBeVisible()
   expect(await selectRows('select email from users')).not.toContainEqual({ email: EMAIL })
   await expect.poll(async () => (await device.getState()).secureItems).toEqual({})
 

@@ -44,7 +44,7 @@ test('emergency vets lists open clinics by distance, and withdraws a stale "open
   await pressButton(page, 'Use my location')
   await expect(clinicNames).toHaveText(['Day Clinic', 'Night Hospital'])
   await expect(getVisibleText(page, 'Call first')).toBeVisible()
-  await expect(getVisibleText(page, /5 Nov 2026\s+© OpenStreetMap/)).toBeVisible()
+  await expect(getVisibleText(page, /5\sNov 2026\s+© OpenStreetMap/)).toBeVisible()
   await pressButton(page, 'Hours unknown (1)')
   await expect(clinicNames).toHaveText(['Day Clinic', 'Night Hospital', 'Corner Clinic'])
   await expectAccessible(page)

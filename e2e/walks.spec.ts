@@ -88,7 +88,7 @@ test('a reload in mid-walk loses no fix and no pin', async ({ launchApp }) => {
   await expect(getButton(page, 'Poop · 1')).toBeVisible()
 
   await reloadApp()
-  await expect(getButton(page, 'Finish and save')).toBeVisible()
+  await expect(getButton(page, 'End and save')).toBeVisible()
   for (const text of ['0.60 km', '7:30']) await expect(getText(page, text)).toBeVisible()
   await expectAccessible(page)
 

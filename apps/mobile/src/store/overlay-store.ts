@@ -14,12 +14,20 @@ export interface ConfirmationOptions {
   isDestructive?: boolean
 }
 
+export const TAB_BAR_HEIGHT = 69
+
 interface OverlayState {
+  /** The controls at the bottom of the focused screen, which a toast must not cover. */
+  footer: { height: number } | null
   toast: ToastOptions | null
   confirmation: (ConfirmationOptions & { resolve: (isConfirmed: boolean) => void }) | null
 }
 
-export const overlayStore = createStore<OverlayState>(() => ({ toast: null, confirmation: null }))
+export const overlayStore = createStore<OverlayState>(() => ({
+  footer: null,
+  toast: null,
+  confirmation: null,
+}))
 
 export function showToast(toast: ToastOptions): void {
   overlayStore.setState({ toast })
@@ -27,6 +35,15 @@ export function showToast(toast: ToastOptions): void {
 
 export function dismissToast(): void {
   overlayStore.setState({ toast: null })
+}
+
+/** Returns a function that removes the offset, unless another screen has replaced it. */
+export function setToastOffset(height: number): () => void {
+  const footer = { height }
+  overlayStore.setState({ footer })
+  return () => {
+    if (overlayStore.getState().footer === footer) overlayStore.setState({ footer: null })
+  }
 }
 
 export function resolveConfirmation(isConfirmed: boolean): void {

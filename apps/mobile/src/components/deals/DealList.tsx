@@ -121,7 +121,8 @@ export function DealList({
       }
       ListHeaderComponent={
         <View className="gap-1 pt-1">
-          <OfflineBanner query={catalogQuery} />
+          {/* Saved deals are listed without a catalogue too. */}
+          {catalogQuery.data && <OfflineBanner query={catalogQuery} />}
           <SectionHeader title={firstTitle} action={headerAction} />
         </View>
       }

@@ -21,7 +21,7 @@ export function BowlStatusPanel({ bowl }: { bowl: Bowl }): ReactElement {
     { showsErrorToast: true }
   )
   const buttonProps = {
-    className: 'grow basis-32',
+    className: 'grow',
     haptic: 'selection',
     isDisabled: !useIsOnline() || isPending,
   } as const

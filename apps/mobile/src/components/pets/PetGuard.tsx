@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Pet } from '../../database/schema/pets'
 import { usePetById } from '../../hooks/pets/use-pet-list'
-import { EmptyState } from '../ui/EmptyState'
+import { NotFoundState } from '../ui/NotFoundState'
 import { Screen } from '../ui/Screen'
 
 interface PetGuardProps {
@@ -18,7 +18,7 @@ export function PetGuard({ petId, children }: PetGuardProps): ReactNode {
   if (pet) return children(pet)
   return (
     <Screen title={t('common.appName')}>
-      <EmptyState
+      <NotFoundState
         icon={PawPrint}
         title={t('pets.missing.title')}
         message={t('pets.missing.message')}

@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native'
 import BellOff from 'lucide-react-native/icons/bell-off'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useReminderSummaryQuery } from '../../hooks/reminders/use-reminder-queries'
 import type { ReminderSummary } from '../../services/reminders/reminder-queries'
-import { EmptyState } from '../ui/EmptyState'
+import { NotFoundState } from '../ui/NotFoundState'
 import { QueryContent } from '../ui/QueryContent'
 import { Screen } from '../ui/Screen'
 
@@ -16,18 +15,16 @@ interface ReminderGuardProps {
 /** Wraps a screen whose route names a reminder: a delivered notification can outlive it. */
 export function ReminderGuard({ reminderId, children }: ReminderGuardProps): ReactNode {
   const { t } = useTranslation()
-  const navigation = useNavigation()
   const query = useReminderSummaryQuery(reminderId)
   if (query.data) return children(query.data)
   return (
     <Screen title={t('reminders.title')}>
       <QueryContent query={query}>
         {() => (
-          <EmptyState
+          <NotFoundState
             icon={BellOff}
             title={t('reminders.detail.missingTitle')}
             message={t('reminders.detail.missingMessage')}
-            action={{ label: t('common.close'), onPress: () => navigation.goBack() }}
           />
         )}
       </QueryContent>

@@ -107,8 +107,9 @@ export function ReminderHistorySection({
 
   return (
     <Section title={t('reminders.calendar.title')}>
-      <Card className="gap-3">
-        <View className="-mx-3 -mt-2">
+      {/* Seven days of 44 pt need the margins of a 320 pt screen too. */}
+      <Card className="w-full min-w-[312px] gap-3 self-center">
+        <View className="-mx-[15px] -mt-2">
           <View className="flex-row items-center">
             <IconButton
               variant="plain"

@@ -8,12 +8,13 @@ import { useRequireSignIn } from '../../hooks/account/use-session'
 import type { ServerQuery } from '../../hooks/server/use-server-query'
 import { EmptyState } from '../ui/EmptyState'
 import { LoadingState } from '../ui/LoadingState'
+import { NotFoundState } from '../ui/NotFoundState'
 
 interface ServerQueryContentProps<Data> {
   query: ServerQuery<Data>
   /** Tells a guest why this content needs an account. */
   signInMessage?: string
-  children: (data: Data) => ReactNode
+  children?: (data: Data) => ReactNode
 }
 
 /** Shows the loading, offline, sign-in, removed or error state until `query` has data. */
@@ -25,7 +26,7 @@ export function ServerQueryContent<Data>({
   const { t } = useTranslation()
   const requireSignIn = useRequireSignIn()
   const { data, errorCode, errorMessage } = query
-  if (data !== undefined) return children(data)
+  if (data !== undefined) return children?.(data)
   if (errorMessage === null) return <LoadingState />
 
   switch (errorCode) {
@@ -52,9 +53,8 @@ export function ServerQueryContent<Data>({
     case 'validation_failed':
     case 'not_found':
       return (
-        <EmptyState
+        <NotFoundState
           icon={SearchX}
-          tone="neutral"
           title={t('account.notFoundTitle')}
           message={t('account.errors.not_found')}
         />

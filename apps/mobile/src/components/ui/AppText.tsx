@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { Text, type TextProps } from 'react-native'
 import { usePalette } from '../../hooks/use-theme'
+import { insertNoBreakSpaces } from '../../i18n/line-breaks'
 import type { ColorName } from '../../theme/colors'
 import { TEXT_VARIANTS, type TextVariant } from '../../theme/typography'
 
@@ -16,6 +17,7 @@ export function AppText({
   color = 'on-surface',
   isTabular,
   style,
+  children,
   ...props
 }: AppTextProps): ReactElement {
   const palette = usePalette()
@@ -31,6 +33,8 @@ export function AppText({
         style,
       ]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
+    </Text>
   )
 }

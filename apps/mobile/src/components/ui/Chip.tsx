@@ -37,7 +37,7 @@ export function Chip({
       haptic="selection"
       onPress={onPress}
       className={clsx(
-        'min-h-11 flex-row items-center justify-center gap-1.5 rounded-sheet border px-4',
+        'min-h-11 flex-row items-center justify-center gap-1.5 rounded-sheet border px-4 py-1.5',
         isTruncated ? 'max-w-60' : 'max-w-full',
         isSelected ? 'border-on-surface bg-on-surface' : 'border-divider bg-surface'
       )}

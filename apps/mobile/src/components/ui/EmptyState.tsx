@@ -6,7 +6,7 @@ import { AppText } from './AppText'
 import { Button, type ButtonProps } from './Button'
 import { Illustration } from './Illustration'
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: LucideIcon
   title: string
   message: string
@@ -25,7 +25,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   return (
-    <View className="grow items-center justify-center gap-2 px-4 py-6">
+    <View className="grow items-center justify-center gap-2 px-4 py-2">
       <Illustration icon={icon} tone={tone} />
       <AppText variant="heading" role="heading" aria-level={2} className="mt-2 text-center">
         {title}

@@ -1,7 +1,8 @@
 import { clsx } from 'clsx'
-import type { PropsWithChildren, ReactElement } from 'react'
+import { use, useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { AppText } from './AppText'
+import { RevealErrorContext } from './ScreenScrollView'
 
 export interface FieldProps {
   label: string
@@ -13,6 +14,22 @@ export interface FieldProps {
 
 export function getInputClassName(error: string | undefined): string {
   return clsx('min-h-12 rounded-input border bg-surface', error ? 'border-error' : 'border-outline')
+}
+
+function FieldError({ message }: { message: string }): ReactElement {
+  const revealError = use(RevealErrorContext)
+  const viewRef = useRef<View>(null)
+  useEffect(() => {
+    if (viewRef.current) revealError?.(viewRef.current)
+  }, [revealError])
+
+  return (
+    <View ref={viewRef}>
+      <AppText role="alert" variant="small" color="error">
+        {message}
+      </AppText>
+    </View>
+  )
 }
 
 export function Field({
@@ -28,11 +45,7 @@ export function Field({
         {label}
       </AppText>
       {children}
-      {error ? (
-        <AppText role="alert" variant="small" color="error">
-          {error}
-        </AppText>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
       {hint && !error ? (
         <AppText variant="small" color="on-surface-variant">
           {hint}

@@ -34,7 +34,9 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
 }: FormScreenProps<Input, Output, Result>): ReactElement {
   const { t } = useTranslation()
   const { haptics } = usePlatform()
-  const { isDirty, errors, isSubmitSuccessful } = useFormState({ control: form.control })
+  const { isDirty, errors, isSubmitSuccessful, submitCount } = useFormState({
+    control: form.control,
+  })
   const releaseDiscardGuard = useDiscardGuard(isDirty)
   const footerMessage =
     Object.keys(errors).length > 0 ? t('common.validation.summary') : errorMessage
@@ -54,6 +56,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
     <Screen
       title={title}
       kind="modal"
+      submitCount={submitCount}
       footer={
         <>
           {footerMessage ? <Banner tone="error" message={footerMessage} /> : null}

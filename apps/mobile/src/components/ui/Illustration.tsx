@@ -15,7 +15,7 @@ export function Illustration({ icon, tone }: { icon: LucideIcon; tone: Tone }): 
   const palette = usePalette()
   const { foreground, background } = TONES[tone]
   const windowHeight = useWindowDimensions().height
-  if (windowHeight < MIN_WINDOW_HEIGHT) return <IconTile icon={icon} tone={tone} size={64} />
+  if (windowHeight < MIN_WINDOW_HEIGHT) return <IconTile icon={icon} tone={tone} size={48} />
   return (
     <View aria-hidden className="h-[140px] w-[200px]">
       <Svg width={200} height={140} viewBox="0 0 200 140">

@@ -1,13 +1,17 @@
 import type { ReactElement, ReactNode } from 'react'
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { ScreenFooter } from './ScreenFooter'
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader'
+import { ScreenScrollView } from './ScreenScrollView'
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
   /** False when the content scrolls itself (a list or a map); it then gets no padding. */
   isScrollable?: boolean
   /** Stays above the keyboard and the home indicator. */
   footer?: ReactNode
+  /** Each increase scrolls to the first field that has an error. */
+  submitCount?: number
   children: ReactNode
 }
 
@@ -17,6 +21,7 @@ export function Screen({
   actions,
   isScrollable = true,
   footer,
+  submitCount,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets()
@@ -29,18 +34,11 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {title !== undefined && <ScreenHeader title={title} kind={kind} actions={actions} />}
         {isScrollable ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            className="flex-1"
-            contentContainerClassName="grow gap-3 px-4 pb-6"
-          >
-            {children}
-          </ScrollView>
+          <ScreenScrollView submitCount={submitCount}>{children}</ScreenScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}
-        {footer ? <View className="gap-2 px-4 py-3">{footer}</View> : null}
+        {footer ? <ScreenFooter isAboveTabBar={kind === 'tab'}>{footer}</ScreenFooter> : null}
       </KeyboardAvoidingView>
     </View>
   )

@@ -26,7 +26,7 @@ function ActiveWalkButton({ walk }: { walk: ActiveWalk }): ReactElement {
       className="min-h-12 flex-row items-center gap-2 bg-primary px-4 py-2"
     >
       <Icon icon={isRecording ? Footprints : Pause} color="on-primary" />
-      <AppText variant="smallStrong" color="on-primary" numberOfLines={1} className="flex-1">
+      <AppText variant="smallStrong" color="on-primary" numberOfLines={2} className="flex-1">
         {label}
       </AppText>
       <AppText variant="smallStrong" color="on-primary" isTabular maxFontSizeMultiplier={1.3}>

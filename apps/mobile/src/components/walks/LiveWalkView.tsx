@@ -5,7 +5,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import Undo2 from 'lucide-react-native/icons/undo-2'
 import { useCallback, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useCurrentPosition } from '../../hooks/location/use-current-position'
 import { useLiveTotals } from '../../hooks/walks/use-active-walk'
@@ -35,12 +35,14 @@ export function LiveWalkView({ walk }: { walk: ActiveWalk }): ReactElement {
   const stopFollowing = useCallback(() => setIsFollowing(false), [])
   const { position: initialPosition } = useCurrentPosition()
   const mapPosition = walk.position ?? initialPosition
+  // The two rows of controls on the map grow with the text size.
+  const minMapHeight = 108 + 36 * Math.min(useWindowDimensions().fontScale, 2)
   const quality = getGpsQuality(walk.latestFix, nowMs)
 
   return (
     <View className="flex-1 bg-background">
       {/* The map continues behind the panel's rounded corners. */}
-      <View className="-mb-6 grow items-stretch" style={{ minHeight: insets.top + 144 }}>
+      <View className="-mb-6 grow items-stretch" style={{ minHeight: insets.top + minMapHeight }}>
         <View className="absolute inset-0">
           {mapPosition ? (
             <LiveWalkMap
@@ -50,7 +52,10 @@ export function LiveWalkView({ walk }: { walk: ActiveWalk }): ReactElement {
               onPan={stopFollowing}
             />
           ) : (
-            <View className="flex-1 items-center justify-center">
+            <View
+              className="flex-1 items-center justify-center"
+              style={{ paddingTop: insets.top + 32 }}
+            >
               <Illustration icon={LocateFixed} tone="primary" />
             </View>
           )}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { WalkWithRoute } from '../../database/repositories/walks'
 import { useWalkQuery } from '../../hooks/walks/use-saved-walks'
-import { EmptyState } from '../ui/EmptyState'
+import { NotFoundState } from '../ui/NotFoundState'
 import { QueryContent } from '../ui/QueryContent'
 import { Screen } from '../ui/Screen'
 
@@ -21,7 +21,7 @@ export function SavedWalkGuard({ walkId, children }: SavedWalkGuardProps): React
     <Screen title={t('walks.detail.title')}>
       <QueryContent query={query}>
         {() => (
-          <EmptyState
+          <NotFoundState
             icon={Footprints}
             title={t('walks.detail.missingTitle')}
             message={t('walks.detail.missingMessage')}

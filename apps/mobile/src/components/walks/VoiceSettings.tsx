@@ -5,7 +5,6 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSetting, useUpdateSettings } from '../../hooks/settings/use-settings'
-import { useFormatter } from '../../hooks/use-formatter'
 import { useServiceContext } from '../../hooks/use-service-context'
 import { speakMilestone } from '../../services/walks/voice-announcements'
 import { Button } from '../ui/Button'
@@ -20,7 +19,6 @@ const SAMPLE_MILESTONE = { kind: 'distance', distanceM: 1000, durationMs: 14 * M
 export function VoiceSettings(): ReactElement {
   const { t } = useTranslation()
   const context = useServiceContext()
-  const { formatDistance } = useFormatter()
   const { mutate: updateSettings } = useUpdateSettings()
   const isVoiceEnabled = useSetting('isVoiceEnabled')
   const voiceEveryM = useSetting('voiceEveryM')
@@ -40,7 +38,10 @@ export function VoiceSettings(): ReactElement {
           <Field label={t('walks.voice.distanceInterval')}>
             <SegmentedControl
               label={t('walks.voice.distanceInterval')}
-              options={DISTANCE_INTERVALS_M.map(value => ({ value, label: formatDistance(value) }))}
+              options={DISTANCE_INTERVALS_M.map(value => ({
+                value,
+                label: value < 1000 ? `${value} m` : `${value / 1000} km`,
+              }))}
               value={voiceEveryM}
               onChange={value => updateSettings({ voiceEveryM: value })}
             />

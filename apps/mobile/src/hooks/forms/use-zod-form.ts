@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next'
 import type { z } from 'zod'
 
 function translateIssue(t: TFunction, issue: z.core.$ZodRawIssue): string {
+  if (issue.code === 'invalid_value') return t('common.validation.chooseAnswer')
   if (issue.input === '' || issue.input === null || issue.input === undefined)
     return t('common.validation.required')
   if (issue.code === 'too_big') {

@@ -20,7 +20,7 @@ export const account = {
     codeIncomplete: 'Enter the 6 digits from the email.',
     verifying: 'Checking…',
     resend: 'Send a new code',
-    resent: 'We sent a new code.',
+    resent: 'We sent a new code',
     changeEmail: 'Change email',
     doneTitle: 'You’re signed in',
   },
@@ -47,14 +47,14 @@ export const account = {
     question: 'Sign out?',
     message:
       'This phone will stop getting nearby alerts and QR tag scans. Your pets, health records and walks stay.',
-    done: 'You’re signed out.',
+    done: 'You’re signed out',
   },
   deletion: {
     title: 'Delete account',
     question: 'Delete your account?',
     message:
       'This permanently removes your pins, votes, shared photos, lost alerts and QR tags, and stray records with no other caregiver. Printed tags will stop working. The pets, health records and walks on this phone stay.',
-    done: 'Your account was deleted.',
+    done: 'Your account was deleted',
   },
   report: {
     title: 'Report to moderators',

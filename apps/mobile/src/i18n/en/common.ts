@@ -7,6 +7,7 @@ export const common = {
   delete: 'Delete',
   done: 'Done',
   edit: 'Edit',
+  goBack: 'Go back',
   loading: 'Loading',
   more: 'More',
   notNow: 'Not now',
@@ -64,6 +65,7 @@ export const common = {
   },
   validation: {
     required: 'Please fill this in.',
+    chooseAnswer: 'Please choose an answer.',
     invalid: 'Please check this.',
     maxLength: 'Use at most {{max}} characters.',
     minValue: 'Enter {{min}} or more.',

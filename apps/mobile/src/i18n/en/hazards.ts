@@ -49,7 +49,7 @@ export const hazards = {
     outcomes: {
       reported: 'Reported. Thank you for the warning!',
       confirmed: 'Confirmed. The warning stays for 7 more days.',
-      edited: 'Your report is updated.',
+      edited: 'Your report is updated',
       drafted: 'Draft saved. Send it from the Map when you’re online.',
     },
   },

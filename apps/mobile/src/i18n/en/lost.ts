@@ -23,7 +23,7 @@ export const lost = {
     phoneHidden: 'Without your number, a finder can reach you only through the collar tag.',
     notePlaceholder: 'Colour, collar, when and which way they went',
     publish: 'Publish alert',
-    published: 'Your alert is published.',
+    published: 'Your alert is published',
   },
   resolve: {
     action: 'Mark as found',

@@ -57,7 +57,7 @@ export const map = {
     photo: 'Photo (optional)',
     add: 'Add to the map',
     added: 'Added to the map. Thank you!',
-    saved: 'Your changes are saved.',
+    saved: 'Your changes are saved',
   },
   point: {
     title: 'Map pin',
@@ -68,7 +68,7 @@ export const map = {
     remove: 'Remove from the map',
     removeQuestion: 'Remove “{{title}}”?',
     removeMessage: 'It will disappear from everyone’s map.',
-    removed: 'Removed from the map.',
+    removed: 'Removed from the map',
   },
   bowl: {
     newTitle: 'Add a bowl',

@@ -119,7 +119,7 @@ export const reminders = {
     logged: '{{status}}: {{title}} ({{time}})',
     alreadyLogged: 'Already recorded: {{title}} ({{time}})',
     removed: 'Entry removed',
-    snoozed: 'You’ll be reminded again at {{time}}.',
+    snoozed: 'You’ll be reminded again at {{time}}',
     snoozeExpired: 'It’s too late to snooze this one. Check Today for what is due.',
     outdated: 'That reminder has changed, so nothing was recorded. Check Today for what is due.',
     paused: 'Reminder paused',

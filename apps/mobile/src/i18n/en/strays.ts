@@ -26,7 +26,7 @@ export const strays = {
     youAndOthers_other: 'You and {{count}} others',
     claim: 'Become a caregiver',
     leave: 'Stop being a caregiver',
-    left: 'You’re no longer a caregiver.',
+    left: 'You’re no longer a caregiver',
   },
   vaccines: {
     title: 'Vaccines',

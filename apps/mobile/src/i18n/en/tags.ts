@@ -32,7 +32,7 @@ export const tags = {
     whatsApp: 'Show a WhatsApp button',
     keepsCode: 'The code stays the same, so you don’t need to print it again.',
     save: 'Save tag',
-    saved: 'The tag is saved.',
+    saved: 'The tag is saved',
   },
   revoke: {
     action: 'Switch off this tag',
@@ -40,7 +40,7 @@ export const tags = {
     message:
       'Printed copies will stop working for good, and the scans will be deleted. A new tag gets a different code.',
     confirm: 'Switch off',
-    done: 'The tag is switched off.',
+    done: 'The tag is switched off',
   },
   printout: {
     title: 'QR tag: {{name}}',

@@ -159,7 +159,6 @@ export const vaccines = {
     deleted: 'Dose deleted',
   },
   validation: {
-    chooseAnswer: 'Please choose an answer.',
     chooseItem: 'Choose at least one.',
     futureDate: 'This date can’t be in the future.',
     beforeBirth: 'This is before the birth date. If that is wrong, correct it in the profile.',

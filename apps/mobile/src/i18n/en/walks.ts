@@ -54,7 +54,7 @@ export const walks = {
   interrupted: {
     title: 'Recording stopped: {{time}}',
     message: 'Your route and pins are safe. Resume the walk or save it as it is.',
-    save: 'Finish and save',
+    save: 'End and save',
   },
   endConfirmation: { title: 'End this walk?', confirm: 'End walk' },
   tooShort: {

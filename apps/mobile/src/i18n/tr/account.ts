@@ -22,7 +22,7 @@ export const account: Translation<typeof source> = {
     codeIncomplete: 'E-postadaki 6 haneli kodu yaz.',
     verifying: 'Kontrol ediliyor…',
     resend: 'Yeni kod gönder',
-    resent: 'Yeni bir kod gönderdik.',
+    resent: 'Yeni bir kod gönderdik',
     changeEmail: 'Adresi değiştir',
     doneTitle: 'Giriş yaptın',
   },
@@ -50,14 +50,14 @@ export const account: Translation<typeof source> = {
     question: 'Çıkış yapılsın mı?',
     message:
       'Bu telefona yakın çevre uyarıları ve QR künye bildirimleri gelmez. Dostların, sağlık kayıtların ve yürüyüşlerin silinmez.',
-    done: 'Çıkış yaptın.',
+    done: 'Çıkış yaptın',
   },
   deletion: {
     title: 'Hesabı sil',
     question: 'Hesabın silinsin mi?',
     message:
       'Haritaya eklediklerin, oyların, paylaştığın fotoğraflar, kayıp ilanların, QR künyelerin ve başka gönüllüsü olmayan sokak hayvanı kayıtların kalıcı olarak silinir. Basılı künyeler çalışmaz. Bu telefondaki dostların, sağlık kayıtların ve yürüyüşlerin silinmez.',
-    done: 'Hesabın silindi.',
+    done: 'Hesabın silindi',
   },
   report: {
     title: 'Şikâyet et',

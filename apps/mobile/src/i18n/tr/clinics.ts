@@ -30,6 +30,6 @@ export const clinics: Translation<typeof source> = {
   },
   empty: {
     title: 'Yakınında klinik bulunamadı',
-    message: 'Listemizde 20 km içinde açık bir klinik yok. Harita uygulamanda olabilir.',
+    message: 'Listemizde 20 km içinde açık bir klinik yok. Harita uygulamanda aramayı dene.',
   },
 }

@@ -10,6 +10,7 @@ export const common: Translation<typeof source> = {
   delete: 'Sil',
   done: 'Tamam',
   edit: 'Düzenle',
+  goBack: 'Geri dön',
   loading: 'Yükleniyor',
   more: 'Daha fazla',
   notNow: 'Şimdi değil',
@@ -67,6 +68,7 @@ export const common: Translation<typeof source> = {
   },
   validation: {
     required: 'Lütfen bu alanı doldur.',
+    chooseAnswer: 'Bir yanıt seç.',
     invalid: 'Lütfen bu alanı kontrol et.',
     maxLength: 'En fazla {{max}} karakter yazabilirsin.',
     minValue: 'En az {{min}} olmalı.',

@@ -110,7 +110,7 @@ export const deals: Translation<typeof source> = {
     answeredYes: 'Kodun çalıştığını bildirdin',
     answeredNo: 'Kodun çalışmadığını bildirdin',
     thanks: 'Teşekkürler, yanıtın diğer hayvanseverlere yardımcı olacak.',
-    lastWorked: 'En son {{age}} çalıştı',
+    lastWorked: 'Kod {{age}} çalıştı',
     successRate: '{{answerCount}} yanıtta %{{percent}} başarı',
   },
   notification: {

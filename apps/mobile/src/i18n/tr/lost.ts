@@ -26,7 +26,7 @@ export const lost: Translation<typeof source> = {
     phoneHidden: 'Numaran gizliyken bulan kişi sana yalnızca tasmadaki künyeden ulaşabilir.',
     notePlaceholder: 'Rengi, tasması, ne zaman ve ne yöne gittiği',
     publish: 'İlanı yayınla',
-    published: 'İlanın yayında.',
+    published: 'İlanın yayında',
   },
   resolve: {
     action: 'Bulundu olarak işaretle',

@@ -58,7 +58,7 @@ export const map: Translation<typeof source> = {
     photo: 'Fotoğraf (isteğe bağlı)',
     add: 'Haritaya ekle',
     added: 'Haritaya eklendi. Teşekkürler!',
-    saved: 'Değişiklikler kaydedildi.',
+    saved: 'Değişiklikler kaydedildi',
   },
   point: {
     title: 'Harita noktası',
@@ -69,7 +69,7 @@ export const map: Translation<typeof source> = {
     remove: 'Haritadan kaldır',
     removeQuestion: '“{{title}}” kaldırılsın mı?',
     removeMessage: 'Herkesin haritasından silinir.',
-    removed: 'Haritadan kaldırıldı.',
+    removed: 'Haritadan kaldırıldı',
   },
   bowl: {
     newTitle: 'Kap ekle',

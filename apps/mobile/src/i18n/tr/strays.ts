@@ -29,7 +29,7 @@ export const strays: Translation<typeof source> = {
     youAndOthers_other: 'Sen ve {{count}} kişi daha',
     claim: 'Gönüllüsü ol',
     leave: 'Gönüllülüğü bırak',
-    left: 'Artık gönüllüsü değilsin.',
+    left: 'Artık gönüllüsü değilsin',
   },
   vaccines: {
     title: 'Aşılar',

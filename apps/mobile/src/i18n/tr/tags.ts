@@ -36,7 +36,7 @@ export const tags: Translation<typeof source> = {
     whatsApp: 'WhatsApp düğmesini göster',
     keepsCode: 'Kod değişmez, yeniden yazdırman gerekmez.',
     save: 'Künyeyi kaydet',
-    saved: 'Künye kaydedildi.',
+    saved: 'Künye kaydedildi',
   },
   revoke: {
     action: 'Künyeyi iptal et',
@@ -44,7 +44,7 @@ export const tags: Translation<typeof source> = {
     message:
       'Basılı künyeler bir daha çalışmaz ve okutma geçmişi silinir. Yeni künyenin kodu farklı olur.',
     confirm: 'Künyeyi iptal et',
-    done: 'Künye iptal edildi.',
+    done: 'Künye iptal edildi',
   },
   printout: {
     title: 'QR künye: {{name}}',

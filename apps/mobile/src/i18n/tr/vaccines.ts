@@ -110,7 +110,7 @@ export const vaccines: Translation<typeof source> = {
     visitDetail: 'Birkaç dozu tek seferde işaretle',
     reminder: 'Yeni hatırlatma',
     reminderDetail: 'İlaç, kontrol ya da tırnak kesimi',
-    custom: 'Başka bir aşı ekle',
+    custom: 'Yeni aşı ekle',
     customDetail: 'Tek seferlik ya da tekrarlı',
     protocolDetail: 'Hazır takvimden seç',
     booklet: 'Aşı karnesinden başla',
@@ -162,7 +162,6 @@ export const vaccines: Translation<typeof source> = {
     deleted: 'Doz silindi',
   },
   validation: {
-    chooseAnswer: 'Bir yanıt seç.',
     chooseItem: 'En az birini seç.',
     futureDate: 'İleri bir tarih seçemezsin.',
     beforeBirth: 'Bu tarih doğumundan önce. Doğum tarihi yanlışsa profilinden düzelt.',

@@ -21,7 +21,15 @@ const QR_QUIET_ZONE = (QR_SIZE / 21) * 4
 function ScannableCode({ code }: Pick<Deal, 'code'>): ReactElement {
   const { t } = useTranslation()
   return (
-    <View className="items-center gap-3 rounded-sheet border border-dashed border-primary-text bg-surface px-4 py-6">
+    <View className="items-center gap-2 rounded-sheet border border-dashed border-primary-text bg-surface p-4">
+      <AppText
+        variant="display"
+        selectable
+        style={{ letterSpacing: 2 }}
+        className="self-stretch text-center"
+      >
+        {code}
+      </AppText>
       <View
         accessible
         role="img"
@@ -31,14 +39,6 @@ function ScannableCode({ code }: Pick<Deal, 'code'>): ReactElement {
         {/* Black on white in both themes: many scanners cannot read an inverted symbol. */}
         <QRCode value={code} size={QR_SIZE} quietZone={QR_QUIET_ZONE} />
       </View>
-      <AppText
-        variant="display"
-        selectable
-        style={{ letterSpacing: 2 }}
-        className="self-stretch text-center"
-      >
-        {code}
-      </AppText>
     </View>
   )
 }

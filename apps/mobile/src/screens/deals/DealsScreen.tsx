@@ -10,6 +10,7 @@ import { DealResults } from '../../components/deals/DealResults'
 import { ServerQueryContent } from '../../components/server/ServerQueryContent'
 import { IconButton } from '../../components/ui/IconButton'
 import { Screen } from '../../components/ui/Screen'
+import { ScreenScrollView } from '../../components/ui/ScreenScrollView'
 import { TextField } from '../../components/ui/TextField'
 import { useDealCatalog } from '../../hooks/deals/use-deal-catalog'
 import { useSetting, useUpdateSettings } from '../../hooks/settings/use-settings'
@@ -71,17 +72,19 @@ export function DealsScreen({ navigation }: TabScreenProps<'Deals'>): ReactEleme
         )}
         <CategoryChips value={category} onChange={setCategory} />
       </View>
-      <ServerQueryContent query={catalogQuery}>
-        {deals => (
-          <DealResults
-            deals={deals}
-            catalogQuery={catalogQuery}
-            filters={{ category, city, query }}
-            onCityChange={dealCity => updateSettings({ dealCity })}
-            onClearFilters={clearFilters}
-          />
-        )}
-      </ServerQueryContent>
+      {catalogQuery.data ? (
+        <DealResults
+          deals={catalogQuery.data}
+          catalogQuery={catalogQuery}
+          filters={{ category, city, query }}
+          onCityChange={dealCity => updateSettings({ dealCity })}
+          onClearFilters={clearFilters}
+        />
+      ) : (
+        <ScreenScrollView>
+          <ServerQueryContent query={catalogQuery} />
+        </ScreenScrollView>
+      )}
     </Screen>
   )
 }

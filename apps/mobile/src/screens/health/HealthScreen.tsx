@@ -1,8 +1,8 @@
 import Archive from 'lucide-react-native/icons/archive'
-import Siren from 'lucide-react-native/icons/siren'
+import Stethoscope from 'lucide-react-native/icons/stethoscope'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { ExportButton } from '../../components/exports/ExportButton'
 import { NotificationsOffBanner } from '../../components/notifications/NotificationsOffBanner'
 import { NoPetsState } from '../../components/pets/NoPetsState'
@@ -12,6 +12,7 @@ import { Banner } from '../../components/ui/Banner'
 import { IconButton } from '../../components/ui/IconButton'
 import { QueryContent } from '../../components/ui/QueryContent'
 import { Screen } from '../../components/ui/Screen'
+import { ScreenScrollView } from '../../components/ui/ScreenScrollView'
 import { SegmentedControl } from '../../components/ui/SegmentedControl'
 import { AddHealthRecordButton } from '../../components/vaccines/AddHealthRecordButton'
 import { DoseHistoryList } from '../../components/vaccines/DoseHistoryList'
@@ -48,12 +49,7 @@ function HealthRecords({ pet, section, onSectionChange }: HealthRecordsProps): R
       {section === 'history' ? (
         <DoseHistoryList pet={pet} onOpenVaccines={() => onSectionChange('vaccines')} />
       ) : (
-        <ScrollView
-          key={`${pet.id}:${section}`}
-          tabIndex={0}
-          className="flex-1"
-          contentContainerClassName="grow gap-3 px-4 pb-6"
-        >
+        <ScreenScrollView key={`${pet.id}:${section}`}>
           {pet.archivedAt === null ? (
             <NotificationsOffBanner />
           ) : (
@@ -68,7 +64,7 @@ function HealthRecords({ pet, section, onSectionChange }: HealthRecordsProps): R
               )}
             </QueryContent>
           )}
-        </ScrollView>
+        </ScreenScrollView>
       )}
     </>
   )
@@ -85,8 +81,8 @@ export function HealthScreen({ navigation, route }: TabScreenProps<'Health'>): R
       actions={
         <>
           <IconButton
-            icon={Siren}
-            color="error"
+            icon={Stethoscope}
+            color="primary-text"
             label={t('vaccines.emergencyVets')}
             onPress={() => navigation.navigate('EmergencyVets')}
           />

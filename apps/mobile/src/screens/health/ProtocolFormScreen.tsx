@@ -50,7 +50,7 @@ function ProtocolForm({
     ageUnit: 'weeks',
   })
   const { control, handleSubmit } = form
-  const { errors, isSubmitSuccessful } = useFormState({ control })
+  const { errors, isSubmitSuccessful, submitCount } = useFormState({ control })
 
   async function submitForm(onSaved: () => void): Promise<void> {
     if (isSubmitSuccessful) return
@@ -68,6 +68,7 @@ function ProtocolForm({
   return (
     <Screen
       kind="modal"
+      submitCount={submitCount}
       title={t('vaccines.protocol.title')}
       footer={
         <>

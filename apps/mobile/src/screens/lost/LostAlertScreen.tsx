@@ -2,11 +2,12 @@ import { getLostAlertStatus } from '@patiyol/shared'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { fetchLostAlert } from '../../api/lost-alerts'
-import { LostAlertAction } from '../../components/lost/LostAlertAction'
 import { LostAlertDetails } from '../../components/lost/LostAlertDetails'
+import { useLostAlertAction } from '../../components/lost/use-lost-alert-action'
 import { ItemMenu } from '../../components/moderation/ItemMenu'
 import { OfflineBanner } from '../../components/server/OfflineBanner'
 import { ServerQueryContent } from '../../components/server/ServerQueryContent'
+import { Button } from '../../components/ui/Button'
 import { Screen } from '../../components/ui/Screen'
 import { getLostAlertKey } from '../../hooks/lost/use-lost-alerts'
 import { useLiveItem } from '../../hooks/server/use-live-item'
@@ -25,6 +26,7 @@ export function LostAlertScreen({
     staleTimeMs: 0,
   })
   const { data } = query
+  const action = useLostAlertAction(data)
   useLiveItem(data)
 
   return (
@@ -40,7 +42,7 @@ export function LostAlertScreen({
           />
         )
       }
-      footer={data && <LostAlertAction alert={data} status={getLostAlertStatus(data, nowMs)} />}
+      footer={action && <Button {...action} />}
     >
       <ServerQueryContent query={query}>
         {alert => (

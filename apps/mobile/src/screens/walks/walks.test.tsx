@@ -109,7 +109,7 @@ test('a launch offers to resume or save an interrupted walk', async () => {
     },
   })
   await screen.findByRole('button', { name: 'Resume' })
-  await pressControl('Finish and save')
+  await pressControl('End and save')
   await screen.findByRole('button', { name: 'Save walk' })
   await expectText('5:00')
 })

@@ -58,7 +58,7 @@ export function createBookletFormSchema(
 
       const question = getFollowUpQuestion(schedule, lastDate)
       if (question === 'earlierDosesAnswer' && earlierDosesAnswer === null) {
-        addFieldIssue(context, ['entries', index, question], t('vaccines.validation.chooseAnswer'))
+        addFieldIssue(context, ['entries', index, question], t('common.validation.chooseAnswer'))
       }
       if (question !== 'earlierDoses') return
       earlierDoses.forEach(({ date }, doseIndex) => {

@@ -51,7 +51,7 @@ export function createProtocolFormSchema(t: TFunction, hasBirthDate: boolean): t
     })
     .refine(({ ageGroup }) => hasBirthDate || ageGroup !== null, {
       path: ['ageGroup'],
-      error: t('vaccines.validation.chooseAnswer'),
+      error: t('common.validation.chooseAnswer'),
     })
     .refine(
       ({ ageGroup, ageCount, ageUnit }) =>

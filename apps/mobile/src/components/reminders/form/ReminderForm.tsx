@@ -22,12 +22,10 @@ import {
 import { saveReminder } from '../../../services/reminders/save-reminder'
 import { showToast } from '../../../store/overlay-store'
 import { Banner } from '../../ui/Banner'
-import { ChipRow } from '../../ui/ChipRow'
 import { ChoiceChips } from '../../ui/ChoiceChips'
 import { Field } from '../../ui/Field'
 import { FormTextField } from '../../ui/FormFields'
 import { FormScreen } from '../../ui/FormScreen'
-import { TYPE_ICONS } from '../reminder-appearance'
 import { ScheduleFields } from './ScheduleFields'
 import { SupplyFields } from './SupplyFields'
 
@@ -94,18 +92,15 @@ export function ReminderForm({ pet, reminder }: ReminderFormProps): ReactElement
         />
       )}
       <Field label={t('reminders.form.forPet', { petName: pet.name })}>
-        <ChipRow>
-          <ChoiceChips
-            label={t('reminders.form.type')}
-            options={REMINDER_TYPES.map(value => ({
-              value,
-              label: t(`reminders.types.${value}`),
-              icon: value === type ? TYPE_ICONS[value] : undefined,
-            }))}
-            value={type}
-            onChange={changeType}
-          />
-        </ChipRow>
+        <ChoiceChips
+          label={t('reminders.form.type')}
+          options={REMINDER_TYPES.map(value => ({
+            value,
+            label: t(`reminders.types.${value}`),
+          }))}
+          value={type}
+          onChange={changeType}
+        />
       </Field>
       <View className="flex-row gap-3">
         <FormTextField
