@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { authSessionSchema } from '@patiyol/shared'
+import { seedDatabase } from './seed'
 import { sendRequest, type ApiResponse, type RequestOptions } from './send-request'
 import { startDevBackend, type DevBackend, type DevBackendOptions } from './start-dev-backend'
 import { createTemporaryDatabase } from './temporary-database'
@@ -24,6 +25,8 @@ export interface TestBackend extends DevBackend {
   getSignInCode(email: string): string
   /** Runs the operator CLI, as in `runAdmin('deals', 'import', filePath)`. */
   runAdmin(...args: string[]): Promise<CommandResult>
+  /** Adds the sample neighbourhood, deals and clinics of `npm run dev`. */
+  seedSamples(): Promise<void>
   /** Deletes all rows, jobs, rate limits, mail and pushes. */
   clearData(): Promise<void>
 }
@@ -79,6 +82,7 @@ export async function startTestBackend(
     sendRequest: (route, requestOptions) => sendRequest(url, route, requestOptions),
     getSignInCode: email => mailSender.getLatestCode(email),
     runAdmin: (...args) => runAdminCommand(database.url, args),
+    seedSamples: () => seedDatabase(backend.context),
     async signIn(email) {
       await sendRequest(url, 'POST /auth/request', { body: { email } })
       const body = { email, code: mailSender.getLatestCode(email) }

@@ -1,9 +1,8 @@
-import { requestSignInCode } from '@patiyol/mobile/src/api/account'
-import { signIn } from '@patiyol/mobile/src/services/account/account'
-import { getApiClient, getSession } from '@patiyol/mobile/src/services/account/session'
+import { getSession } from '@patiyol/mobile/src/services/account/session'
 import { updateSettings } from '@patiyol/mobile/src/services/settings/settings'
 import type { Page } from '@playwright/test'
 import { randomUUID } from 'node:crypto'
+import { signInWithMailedCode } from '../../dev/fakes/node/sign-in'
 import { startTestBackend, type TestBackend } from './backend'
 import { test as baseTest } from './fixtures'
 import type { LaunchedApp, LaunchOptions } from './launch-app'
@@ -59,8 +58,7 @@ export const test = baseTest.extend<AccountFixtures, { workerBackend: TestBacken
         const app = await launchGuest({
           ...options,
           async seed(context, seeded) {
-            await requestSignInCode(getApiClient(context), { email })
-            await signIn(context, { email, code: backend.getSignInCode(email) })
+            await signInWithMailedCode(context, backend, email)
             await updateSettings(context, { nearbyAlerts })
             user.token = (await getSession(context))!.token
             await options.seed?.(context, seeded)

@@ -6,10 +6,17 @@ import { startPreviewServer, type PreviewServer } from './preview-server'
 
 export { expect }
 
+export interface LaunchDefaults {
+  /** Set by a Playwright project, and applied to each launch. */
+  launchDefaults: LaunchOptions
+}
+
 export const test = baseTest.extend<
-  { launchApp: (options?: LaunchOptions) => Promise<LaunchedApp> },
+  LaunchDefaults & { launchApp: (options?: LaunchOptions) => Promise<LaunchedApp> },
   { previewServer: PreviewServer }
 >({
+  launchDefaults: [{}, { option: true }],
+
   previewServer: [
     async ({ browser }, use) => {
       const server = await startPreviewServer(browser)
@@ -19,10 +26,10 @@ export const test = baseTest.extend<
     { scope: 'worker' },
   ],
 
-  launchApp: async ({ browser, previewServer }, use) => {
+  launchApp: async ({ browser, previewServer, launchDefaults }, use) => {
     const apps: LaunchedApp[] = []
     await use(async options => {
-      const app = await launchPreviewApp(browser, previewServer, options)
+      const app = await launchPreviewApp(browser, previewServer, { ...launchDefaults, ...options })
       apps.push(app)
       return app
     })
@@ -35,17 +42,20 @@ export const test = baseTest.extend<
   },
 })
 
-/** Fails on any serious or critical axe violation. */
-export async function expectAccessible(page: Page): Promise<void> {
+/** Only the serious and critical ones. */
+export async function listAxeViolations(page: Page): Promise<string[]> {
   // Legacy mode runs in the page itself, without opening a second one.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze()
-  const descriptions = violations
+  return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`))
-  expect(descriptions, 'axe violations').toEqual([])
+}
+
+export async function expectAccessible(page: Page): Promise<void> {
+  expect(await listAxeViolations(page), 'axe violations').toEqual([])
 }
 
 /** Excludes the control panel and the screens that are mounted below the current one. */
