@@ -68,7 +68,7 @@ const tr: PageTexts = {
     call: 'Sahibini ara',
     whatsApp: "WhatsApp'tan yaz",
     pending: 'Konum izni verirsen nerede olduğumuzu yalnızca ailem görür.',
-    sent: 'Konumun aileme gönderildi, teşekkürler! Lütfen onları bir de ara.',
+    sent: 'Konumun aileme gönderildi, teşekkürler! Yine de aramayı unutma.',
     failed: 'Konumun gönderilemedi. Tekrar dene ya da sahibini ara.',
     limited: 'Bu künye çok kez okutulduğu için konumun gönderilmedi. Lütfen sahibini ara.',
     retry: 'Konumumu gönder',
@@ -79,7 +79,7 @@ const tr: PageTexts = {
     deleted:
       'E-posta adresin, harita işaretlerin, sokak hayvanı kayıtların, fotoğrafların, oyların, kayıp ilanların ve QR künyelerin. Basılı künyeler artık çalışmaz.',
     keptTitle: 'Kalacaklar',
-    kept: 'Telefonundaki hayvan profilleri, sağlık kayıtları ve yürüyüşler. Başka bakanı olan sokak hayvanlarının kayıtları da fotoğraflarıyla birlikte kalır.',
+    kept: 'Telefonundaki hayvan profilleri, sağlık kayıtları ve yürüyüşler. Başka gönüllüsü olan sokak hayvanlarının kayıtları da fotoğraflarıyla birlikte kalır.',
     emailLabel: 'Hesabının e-posta adresi',
     sendCode: 'Kod gönder',
     codeSent: 'Kodu şu adrese gönderdik:',
