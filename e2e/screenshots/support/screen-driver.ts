@@ -15,8 +15,6 @@ export const UNKNOWN_ID = '00000000-0000-4000-8000-00000000ffff'
 /** A translation key, or a pattern for text that is the same in both languages. */
 type TextQuery = string | RegExp
 
-export type ScreenDriver = Awaited<ReturnType<typeof createScreenDriver<LaunchedApp>>>
-
 /** Adds steps that work in either language. */
 export async function createScreenDriver<App extends LaunchedApp>(launch: Promise<App>) {
   const app = await launch
